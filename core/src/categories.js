@@ -1,0 +1,1 @@
+export const CATEGORIES = ['food', 'drink', 'nightlife', 'culture', 'outdoors', 'events'];

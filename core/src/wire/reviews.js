@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { REVIEW_LENGTH } from '../limits.js';
+import { ById, Id, Time, endpoint, optionalParam, typedText } from './common.js';
+
+const Stars = z.int().min(1).max(5);
+
+export const Review = z.object({
+  id: Id,
+  userId: Id,
+  handle: z.string(),
+  avatarUrl: z.string().nullable(),
+  placeId: Id,
+  placeName: z.string(),
+  stars: Stars,
+  text: z.string(),
+  // Other people get the day at 00:00 UTC: the time would say when the author was there.
+  createdAt: Time,
+  updatedAt: Time,
+});
+
+const Page = z.object({ before: optionalParam(Id) });
+const Reviews = z.object({ reviews: z.array(Review), hasMore: z.boolean() });
+
+export const saveReview = endpoint('PUT /reviews', {
+  summary: "Write or replace the caller's one review of a place",
+  access: 'active',
+  body: z.object({ placeId: Id, stars: Stars, text: typedText(REVIEW_LENGTH).default('') }),
+  reply: Review,
+});
+
+export const deleteReview = endpoint('DELETE /reviews/:id', { summary: "Delete one's own review", params: ById });
+
+export const getPlaceReviews = endpoint('GET /places/:id/reviews', {
+  summary: "A place's reviews, newest first, and the caller's own; `before` is a review id",
+  params: ById,
+  query: Page,
+  reply: Reviews.extend({ mine: Review.nullable() }),
+});
+
+export const getMyReviews = endpoint('GET /me/reviews', {
+  summary: "The caller's own reviews, newest first",
+  query: Page,
+  reply: Reviews,
+});
