@@ -1,0 +1,114 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@hereabouts/core/time';
+import { ROOM } from '../../../testing/fakeChatServer.js';
+import { createFakeClock } from '../../../testing/fakeClock.js';
+import { NOON, createWorld, enter } from '../../../testing/chatWorld.js';
+
+/** Reads a room for long enough that its copy is saved. */
+async function savedRoom() {
+  const world = createWorld();
+  const message = world.server.say('secret42');
+  const phone = world.startApp();
+  const view = await enter(phone);
+  await world.clock.advance(SECOND);
+  expect(phone.diskText()).toContain('secret42');
+  return { ...world, ...view, phone, message };
+}
+
+test.each([25, -25])('on a phone %i hours out, messages keep their order and last 24 server hours', async (hours) => {
+  const { clock, server, startApp } = createWorld({ clock: createFakeClock(NOON, { error: hours * HOUR }) });
+  server.say('first', { createdAt: NOON - HOUR });
+  const phone = startApp();
+  const { texts } = await enter(phone);
+  phone.client.send(ROOM, { text: 'second' });
+  await clock.advance(0);
+  server.say('third');
+  server.cutOff();
+
+  clock.sleep(23 * HOUR - 2 * SECOND);
+  await clock.advance(2 * SECOND - 1);
+  expect(texts()).toEqual(['first', 'second', 'third']);
+  await clock.advance(1);
+  expect(texts()).toEqual(['second', 'third']);
+  expect(phone.diskText()).not.toContain('first');
+});
+
+test('opened offline, the app shows what it saved', async () => {
+  const { server, phone, startApp } = await savedRoom();
+  phone.client.stop();
+  server.cutOff();
+  expect((await enter(startApp({ disk: phone.disk }))).texts()).toEqual(['secret42']);
+});
+
+test('opened offline 24 h 1 min later, the text is neither on screen nor in storage', async () => {
+  const { server, clock, phone, startApp } = await savedRoom();
+  phone.client.stop();
+  server.cutOff();
+  clock.sleep(DAY + MINUTE);
+
+  const reopened = startApp({ disk: phone.disk });
+  await clock.advance(0);
+  expect(reopened.diskText()).not.toContain('secret42');
+  expect((await enter(reopened)).texts()).toEqual([]);
+});
+
+test('a room that is not open is erased from storage at expiry', async () => {
+  const { clock, phone, leave } = await savedRoom();
+  leave();
+  clock.sleep(DAY - 2 * SECOND);
+  await clock.advance(SECOND - 1);
+  expect(phone.diskText()).toContain('secret42');
+  await clock.advance(1);
+  expect(phone.diskText()).not.toContain('secret42');
+});
+
+test('a deleted message leaves storage at once', async () => {
+  const { server, phone, message } = await savedRoom();
+  server.remove(message.id);
+  expect(phone.diskText()).not.toContain('secret42');
+});
+
+test('a saved message that was deleted in the meantime goes when the room is opened', async () => {
+  const { server, phone, message, leave } = await savedRoom();
+  leave();
+  server.remove(message.id);
+  expect((await enter(phone)).texts()).toEqual([]);
+  expect(phone.diskText()).not.toContain('secret42');
+});
+
+test('blocking someone erases their messages from open and saved rooms', async () => {
+  const { server, phone, leave } = await savedRoom();
+  leave();
+  server.say('also secret42', { chatId: 'ez3f5n' });
+  server.say('kept', { chatId: 'ez3f5n', senderId: 'bo' });
+  const { texts } = await enter(phone, 'ez3f5n');
+  phone.client.forgetSender('ana');
+  expect(texts()).toEqual(['kept']);
+  expect(phone.diskText()).not.toContain('secret42');
+});
+
+test('a message that was never sent is forgotten after a day too', async () => {
+  const { server, clock, startApp } = createWorld();
+  server.cutOff();
+  const phone = startApp();
+  phone.client.send(ROOM, { text: 'secret42', photo: { uri: 'file:///photo.jpg' } });
+  clock.sleep(DAY);
+  await clock.advance(SECOND);
+  expect(phone.diskText()).not.toContain('secret42');
+  expect(phone.discardedPhotos).toEqual([{ uri: 'file:///photo.jpg' }]);
+});
+
+test('what is saved stays small, and a stopped client writes nothing more', async () => {
+  const { server, clock, startApp } = createWorld();
+  for (let index = 0; index < 100; index++) server.say('👨‍👩‍👧‍👦'.repeat(1000));
+  const phone = startApp();
+  await enter(phone);
+  await clock.advance(SECOND);
+  expect(phone.diskText().length).toBeLessThan(50_000);
+
+  server.say('last words');
+  phone.client.stop();
+  phone.disk.clear();
+  await clock.advance(MINUTE);
+  expect(phone.diskText()).toBe('');
+  expect(clock.timerCount()).toBe(0);
+});

@@ -1,0 +1,172 @@
+import { HOUR, MINUTE, SECOND } from '@hereabouts/core/time';
+import { ROOM } from '../../../testing/fakeChatServer.js';
+import { settle } from '../../../testing/fakeClock.js';
+import { failure, unreachable } from '../../delivery/failure.js';
+import { createWorld, enter } from '../../../testing/chatWorld.js';
+
+const ELSEWHERE = 'ez3f5n';
+const photo = { uri: 'file:///photo.jpg' };
+
+async function openRoom(options) {
+  const world = createWorld();
+  const phone = world.startApp(options);
+  const send = (text, more) => phone.client.send(ROOM, { text, ...more });
+  const failures = () => phone.unsent().map((entry) => [entry.payload.text, entry.failure?.code]);
+  return { ...world, ...(await enter(phone)), phone, send, failures };
+}
+
+test('messages typed offline go out in order when the connection returns', async () => {
+  const { server, clock, phone, send, texts } = await openRoom();
+  server.cutOff();
+  ['one', 'two', 'three'].forEach((text) => send(text));
+  await clock.advance(4 * MINUTE);
+  server.reachable = true;
+  await clock.advance(20 * SECOND);
+  expect(texts()).toEqual(['one', 'two', 'three']);
+  expect(phone.unsent()).toEqual([]);
+});
+
+test('the connection drops before the echo, and the app resends the clientId: one message', async () => {
+  const { server, clock, phone, send, texts } = await openRoom();
+  server.loseNextEcho = true;
+  const clientId = send('once');
+  await settle();
+  server.sockets[0].drop();
+  server.replyGate = new Promise(() => {});
+  await clock.advance(2 * SECOND);
+  expect(server.sockets[1].sent).toContainEqual({ type: 'send', clientId, text: 'once' });
+  expect([server.texts(), texts(), phone.unsent()]).toEqual([['once'], ['once'], []]);
+});
+
+test('a link that dies silently under a send is noticed before the next heartbeat would', async () => {
+  const { server, clock, send, texts } = await openRoom();
+  server.sockets[0].silent = true;
+  send('hello');
+  await clock.advance(19 * SECOND);
+  expect(texts()).toEqual(['hello']);
+});
+
+test('a resend of a message that has since been deleted ends quietly', async () => {
+  const { server, clock, phone, send, texts } = await openRoom();
+  server.loseNextEcho = true;
+  send('regretted');
+  await settle();
+  server.remove('m000001');
+  await clock.advance(MINUTE);
+  expect([texts(), phone.unsent(), phone.failed]).toEqual([[], [], []]);
+});
+
+test('the queue survives a restart, and empties without the room being opened', async () => {
+  const { server, clock, phone, send, startApp } = await openRoom();
+  server.cutOff();
+  send('after the restart');
+  phone.client.stop();
+  clock.sleep(4 * MINUTE);
+  server.reachable = true;
+  startApp({ disk: phone.disk });
+  await clock.advance(SECOND);
+  expect(server.texts()).toEqual(['after the restart']);
+  expect(server.sockets.at(-1).sent).not.toContainEqual({ type: 'join' });
+  expect(server.sockets.at(-1).closed).toBe(true);
+});
+
+test('after five minutes a message fails with the reason and its text, and Retry sends it', async () => {
+  const { server, clock, phone, send, failures } = await openRoom();
+  server.cutOff();
+  const id = send('late');
+  await clock.advance(5 * MINUTE - 1);
+  expect(failures()).toEqual([['late', undefined]]);
+  await clock.advance(1);
+  expect(phone.failed).toMatchObject([{ failure: { message: 'There was no connection for 5 minutes.' } }]);
+
+  server.reachable = true;
+  await clock.advance(MINUTE);
+  expect(server.texts()).toEqual([]);
+  phone.client.outbox.retry(id);
+  await settle();
+  expect(server.texts()).toEqual(['late']);
+});
+
+test.each([6 * MINUTE, -HOUR])('a saved message is not sent when the clock has moved by %i ms', async (shift) => {
+  const { server, clock, phone, send, startApp } = await openRoom();
+  server.cutOff();
+  send('stale');
+  phone.client.stop();
+  clock.sleep(shift);
+  server.reachable = true;
+  const reopened = startApp({ disk: phone.disk });
+  await clock.advance(SECOND);
+  expect(server.texts()).toEqual([]);
+  expect(reopened.unsent()).toMatchObject([{ payload: { text: 'stale' }, failure: { code: 'timed_out' } }]);
+});
+
+test('a change of cell drops what was queued, even if only the fix taken before sending shows it', async () => {
+  let cell = ROOM;
+  const where = { cell: () => cell, report: async () => (cell = ELSEWHERE) };
+  const { server, send, failures } = await openRoom({ where });
+  send('from the old cell');
+  await settle();
+  send('from the new cell');
+  await settle();
+  expect(failures()).toEqual([['from the old cell', 'moved']]);
+  expect(server.texts()).toEqual(['from the new cell']);
+});
+
+test('a message that was given up, but had arrived, stops showing as failed', async () => {
+  const { server, clock, phone, send, texts, failures } = await openRoom();
+  server.loseNextEcho = true;
+  send('it did arrive');
+  await settle();
+  phone.cell = ELSEWHERE;
+  phone.client.nudge();
+  expect(failures()).toEqual([['it did arrive', 'moved']]);
+  await clock.advance(MINUTE);
+  expect([texts(), failures()]).toEqual([['it did arrive'], []]);
+});
+
+test('the send limit delays a message, and a refusal fails it without holding up the next', async () => {
+  const { server, clock, send, texts, failures } = await openRoom();
+  server.refusals.push('out_of_area', 'rate_limited', 'rate_limited');
+  ['refused', 'delayed', 'last'].forEach((text) => send(text));
+  await clock.advance(2 * SECOND);
+  expect(texts()).toEqual(['delayed', 'last']);
+  expect(failures()).toEqual([['refused', 'out_of_area']]);
+});
+
+test('a photo is uploaded once, with progress, and its file is removed when the message is stored', async () => {
+  const progress = [];
+  const upload = jest.fn(async (_, { onProgress }) => {
+    onProgress(0.5);
+    progress.push(phone.unsent()[0].progress);
+    return '/media/a.jpg';
+  });
+  upload.mockRejectedValueOnce(unreachable());
+  const { server, clock, phone, send, state } = await openRoom({ upload });
+  server.refusals.push('rate_limited');
+  send('look', { photo });
+  await clock.advance(5 * SECOND);
+  expect(progress).toEqual([0.5]);
+  expect(state().messages).toMatchObject([{ text: 'look', imageUrl: '/media/a.jpg' }]);
+  expect(phone.discardedPhotos).toContainEqual(photo);
+});
+
+test('a refused upload keeps the photo for Retry', async () => {
+  const upload = jest.fn().mockRejectedValue(failure('unsupported', 'That is not a photo.'));
+  const { phone, send, failures } = await openRoom({ upload });
+  send('look', { photo });
+  await settle();
+  expect([failures(), phone.discardedPhotos]).toEqual([[['look', 'unsupported']], []]);
+});
+
+test('discarding a message stops its upload', async () => {
+  let finish;
+  const upload = jest.fn(() => new Promise((resolve) => (finish = resolve)));
+  const { server, phone, send } = await openRoom({ upload });
+  const id = send('never mind', { photo });
+  await settle();
+  phone.client.discard(id);
+  finish('/media/a.jpg');
+  await settle();
+  expect(upload.mock.calls[0][1].signal.aborted).toBe(true);
+  expect([server.texts(), phone.discardedPhotos]).toEqual([[], [photo]]);
+});

@@ -1,0 +1,128 @@
+import { messageExpiry } from '@hereabouts/core/expiry';
+import { createQueue } from '../delivery/queue.js';
+import { createAlarm } from '../delivery/timing.js';
+import { createRoom } from './room.js';
+import { createSavedRooms } from './savedRooms.js';
+
+/**
+ * Everything that one signed-in person's chat does outside the screens: open rooms, their saved copies and the outbox.
+ * A room's socket is open while a screen shows it or a message waits for it.
+ *
+ * @param storage  `(name)` gives `{read(), write(value)}`
+ * @param photos   `{upload(photo, {signal, onProgress}), discard(photo)}`
+ */
+export function createChatClient({ storage, photos, where, newId, onFailed, ...world }) {
+  const { clock, random } = world;
+  const savedRooms = createSavedRooms({ saved: storage('chat.rooms'), clock });
+  const outbox = createQueue({ saved: storage('chat.outbox'), clock, where, newId, deliver, onFailed, random });
+  const unsentAlarm = createAlarm(clock, forgetOldUnsent);
+  const rooms = new Map();
+  const viewers = new Map();
+  let active = true;
+
+  const unsent = () => outbox.store.getState().entries;
+
+  async function deliver({ id, payload }, { signal, amend, onProgress }) {
+    const { roomId, photo, ...fields } = payload;
+    if (photo && !fields.imageUrl) {
+      fields.imageUrl = await photos.upload(photo, { signal, onProgress });
+      amend({ imageUrl: fields.imageUrl });
+      if (signal.aborted) return;
+    }
+    try {
+      await rooms.get(roomId).send(id, fields);
+    } catch (error) {
+      // An earlier try did arrive, and the message has been deleted since. There is nothing left to send.
+      if (error.code !== 'not_found') throw error;
+    }
+    if (photo) photos.discard(photo);
+  }
+
+  function discard(id) {
+    const photo = outbox.remove(id)?.payload.photo;
+    if (photo) photos.discard(photo);
+  }
+
+  /** Words that were never sent are kept no longer than they would have lived. */
+  function forgetOldUnsent() {
+    for (const { id, queuedAt } of unsent()) if (messageExpiry(queuedAt) <= clock.now()) discard(id);
+  }
+
+  /** A message whose acknowledgement was lost turns up in the history, perhaps after it was given up as failed. */
+  function settleArrived(messages) {
+    for (const { id } of unsent()) if (messages.some(({ clientId }) => clientId === id)) discard(id);
+  }
+
+  function openRoom(cell) {
+    const room = createRoom({ ...world, cell, onOpen: outbox.flush });
+    rooms.set(cell, room);
+    savedRooms.ready.then(() => {
+      if (rooms.get(cell) !== room) return;
+      const copy = savedRooms.find(cell);
+      if (copy) room.history.restore(copy);
+      room.history.store.subscribe((history, before) => {
+        if (history.source === 'none' || history.messages === before.messages) return;
+        savedRooms.save(cell, history);
+        settleArrived(history.messages);
+      });
+      if (active) room.link.start();
+    });
+  }
+
+  function openWantedRooms() {
+    const sending = unsent().filter(({ failure }) => !failure);
+    const wanted = new Set([...viewers.keys(), ...sending.map(({ payload }) => payload.roomId)]);
+    for (const cell of wanted) if (!rooms.has(cell)) openRoom(cell);
+    for (const [cell, room] of rooms) {
+      if (wanted.has(cell)) continue;
+      rooms.delete(cell);
+      room.close();
+    }
+  }
+
+  outbox.store.subscribe(({ entries }) => {
+    openWantedRooms();
+    unsentAlarm.set(entries.map(({ queuedAt }) => messageExpiry(queuedAt)));
+  });
+
+  return {
+    outbox,
+    discard,
+    /** Opens a room for a screen. Call `leave` once, when the screen goes. */
+    enter(cell) {
+      viewers.set(cell, (viewers.get(cell) ?? 0) + 1);
+      openWantedRooms();
+      const room = rooms.get(cell);
+      room.join();
+      function leave() {
+        if (viewers.get(cell) > 1) viewers.set(cell, viewers.get(cell) - 1);
+        else viewers.delete(cell);
+        openWantedRooms();
+      }
+      return { room, leave };
+    },
+    /** `content` is any of `text`, `photo`, `replyToId` and `placeId`. */
+    send: (roomId, content) => outbox.add({ roomId, ...content }),
+    /** Sockets are open in the foreground only. */
+    setActive(isActive) {
+      active = isActive;
+      savedRooms.ready.then(() => rooms.forEach(({ link }) => (active ? link.start() : link.stop())));
+    },
+    /** The network or the user's cell changed. */
+    nudge() {
+      rooms.forEach(({ link }) => link.nudge());
+      outbox.flush();
+    },
+    forgetSender(senderId) {
+      rooms.forEach(({ history }) => history.forgetSender(senderId));
+      savedRooms.forgetSender(senderId);
+    },
+    stop() {
+      [outbox, savedRooms, unsentAlarm].forEach((part) => part.stop());
+      rooms.forEach((room) => room.close());
+      rooms.clear();
+      viewers.clear();
+      active = false;
+    },
+  };
+}
