@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, useTheme } from '../hooks/useTheme';
+import BackButton from './BackButton';
+import Text from './Text';
+
+/** The top of a screen, clear of the status bar. `right` holds its buttons; `children` go under the title. */
+export default function Header({ title, subtitle, back, right, children }) {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top + space.md }]}>
+      <View style={styles.row}>
+        {back && <BackButton />}
+        <View style={[styles.titles, !back && styles.indented]}>
+          <Text
+            role="heading"
+            variant={back ? 'title' : 'header'}
+            tone="accentText"
+            numberOfLines={1}
+            style={styles.start}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="faint" numberOfLines={2} style={styles.start}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {right}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
+  header: {
+    zIndex: 1,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    borderBottomLeftRadius: radius.header,
+    borderBottomRightRadius: radius.header,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  row: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  titles: { flex: 1 },
+  indented: { paddingLeft: space.sm },
+  start: { textAlign: 'left' },
+}));

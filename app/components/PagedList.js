@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useBottomSpace } from '../hooks/useBottomSpace';
+import { useTheme } from '../hooks/useTheme';
+import EmptyState from './EmptyState';
+import ErrorState from './ErrorState';
+import LoadingState from './LoadingState';
+
+const byId = (item) => item.id;
+
+function Gap() {
+  return <View style={{ height: useTheme().space.md }} />;
+}
+
+/**
+ * Draws `items` from a `useQuery` or `useInfiniteQuery` result, with its loading, empty and failed states, pull to
+ * refresh and further pages. `empty` holds an EmptyState's props. Other props go to FlashList.
+ */
+export default function PagedList({ query, items, empty, onSky, ...list }) {
+  const { space } = useTheme();
+  const paddingBottom = useBottomSpace() + space.lg;
+  const [pulled, setPulled] = useState(false);
+
+  const refresh = () => {
+    setPulled(true);
+    query.refetch().finally(() => setPulled(false));
+  };
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
+  };
+
+  let nothing = <EmptyState onSky={onSky} {...empty} />;
+  if (query.isPending) nothing = <LoadingState />;
+  else if (query.isError) nothing = <ErrorState onSky={onSky} error={query.error} onRetry={query.refetch} />;
+
+  let footer = null;
+  if (query.isFetchingNextPage) footer = <LoadingState compact />;
+  else if (query.isFetchNextPageError) {
+    footer = <ErrorState compact onSky={onSky} error={query.error} onRetry={query.fetchNextPage} />;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={byId}
+      // A new first item should push the rest down, not hide above the top edge.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ padding: space.lg, paddingBottom }}
+      ItemSeparatorComponent={Gap}
+      ListEmptyComponent={nothing}
+      ListFooterComponent={footer}
+      refreshing={pulled}
+      onRefresh={refresh}
+      onEndReached={loadMore}
+      onEndReachedThreshold={0.6}
+      {...list}
+    />
+  );
+}

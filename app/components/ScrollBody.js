@@ -1,0 +1,16 @@
+import { ScrollView } from 'react-native';
+import { useBottomSpace } from '../hooks/useBottomSpace';
+import { useTheme } from '../hooks/useTheme';
+
+/** A screen's scrolling content, padded, spaced and clear of whatever covers the bottom edge. */
+export default function ScrollBody({ contentStyle, ...rest }) {
+  const { space } = useTheme();
+  const paddingBottom = useBottomSpace() + space.lg;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[{ flexGrow: 1, padding: space.lg, gap: space.lg, paddingBottom }, contentStyle]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { makeStyles } from '../hooks/useTheme';
+import Icon from './Icon';
+import Text from './Text';
+
+/** A small uppercase label, such as a category or "Pinned". It is not a control. */
+export default function Tag({ title, icon, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tag, style]}>
+      {icon && <Icon name={icon} size={12} tone="accentText" />}
+      <Text variant="overline" tone="accentText" numberOfLines={1}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  tag: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.tint,
+  },
+}));

@@ -1,0 +1,84 @@
+import { characterCount } from '@hereabouts/core/text';
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { makeStyles, useTheme } from '../hooks/useTheme';
+import Text from './Text';
+
+/**
+ * A labelled input with its hint or error beneath. `limit` shows a count of characters as a reader sees them; it never
+ * cuts the text, so the form decides what to do with too much.
+ */
+export default function TextField({ label, hint, error, limit, style, inputStyle, onBlur, ...input }) {
+  const styles = useStyles();
+  const { colors, name } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const count = limit ? characterCount(input.value ?? '') : 0;
+  const note = error || hint;
+
+  return (
+    <View style={[styles.field, style]}>
+      <Text aria-hidden variant="label">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        keyboardAppearance={name}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.faint}
+        selectionColor={colors.accent}
+        onFocus={() => setFocused(true)}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          input.multiline && styles.tall,
+          focused && styles.focused,
+          error && styles.wrong,
+          inputStyle,
+        ]}
+        {...input}
+      />
+      {note || limit ? (
+        <View style={styles.notes}>
+          <Text
+            role={error ? 'alert' : undefined}
+            variant="caption"
+            tone={error ? 'danger' : 'faint'}
+            style={styles.note}
+          >
+            {note}
+          </Text>
+          {limit ? (
+            <Text variant="caption" tone={count > limit ? 'danger' : 'faint'}>{`${count}/${limit}`}</Text>
+          ) : null}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
+  field: { gap: 6 },
+  input: {
+    minHeight: size.button,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.well,
+    color: colors.text,
+    fontSize: type.reading.fontSize,
+    // The border shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  tall: { minHeight: 104, textAlignVertical: 'top' },
+  focused: { borderColor: colors.accentText },
+  wrong: { borderColor: colors.danger },
+  notes: { flexDirection: 'row', gap: space.md },
+  note: { flex: 1 },
+}));

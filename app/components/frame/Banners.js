@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../hooks/useTheme';
+import { standAt } from '../../services/position';
+import { useNetwork } from '../../stores/network';
+import { usePosition } from '../../stores/position';
+import { useSession } from '../../stores/session';
+import { useSite } from '../../stores/site';
+import Button from '../Button';
+import Icon from '../Icon';
+import Text from '../Text';
+
+function Banner({ icon, title, message, tone = 'accentText', children }) {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={[styles.banner, tone === 'danger' && styles.grave]}>
+      <Icon name={icon} size={18} tone={tone} />
+      <View style={styles.words}>
+        <Text variant="label">{title}</Text>
+        {message && (
+          <Text variant="caption" tone="secondary">
+            {message}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Says what holds for the whole app. The banners push `children` down, so that they never cover a control. */
+export default function Banners({ children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const member = useSession((session) => session.stage === 'member');
+  const suspended = useSession((session) => session.suspended);
+  const offline = useNetwork((network) => network.offline);
+  const demo = useSite((site) => site.demo !== null);
+  const pretending = usePosition((state) => state.pretend !== null);
+  const shown = member && (suspended || offline || demo || pretending);
+
+  return (
+    <>
+      {shown && (
+        <View style={[styles.banners, { paddingTop: insets.top + 6 }]}>
+          {demo && (
+            <Text variant="caption" tone="accentText" centred>
+              Demo: the crowd and your position are simulated
+            </Text>
+          )}
+          {pretending && !demo && (
+            <Banner icon="walk" title="Simulated position">
+              <Button compact kind="plain" title="Stop" label="Use my real position" onPress={() => standAt(null)} />
+            </Banner>
+          )}
+          {offline && <Banner icon="cloud-offline" title="Offline" message="Showing what was last loaded." />}
+          {suspended && (
+            <Banner
+              icon="hand-left"
+              tone="danger"
+              title="Your account is suspended"
+              message="You can read, but not post, check in or send."
+            />
+          )}
+        </View>
+      )}
+      <SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  banners: { zIndex: 1, gap: 6, paddingHorizontal: space.md, paddingBottom: 6, backgroundColor: colors.card },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.md,
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: colors.accent,
+  },
+  grave: { borderColor: colors.danger },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+    paddingVertical: space.sm,
+  },
+}));

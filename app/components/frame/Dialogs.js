@@ -1,0 +1,108 @@
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { useDialogs } from '../../stores/dialogs';
+import Button from '../Button';
+import Icon from '../Icon';
+import Tappable from '../Tappable';
+import Text from '../Text';
+
+// iOS cannot present a picker or a second modal while one is closing, and an action often leads straight to one.
+function Layer({ label, onClose, children }) {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
+
+function Action({ action, onPress }) {
+  const styles = useStyles();
+  return (
+    <Tappable label={action.label} onPress={onPress} style={styles.action}>
+      {action.icon && <Icon name={action.icon} tone={action.destructive ? 'danger' : 'accentText'} />}
+      <Text variant="strong" tone={action.destructive ? 'danger' : 'text'} style={styles.actionLabel}>
+        {action.label}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** Draws whatever `confirm` or `showActions` has opened. */
+export default function Dialogs() {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const dialog = useDialogs((state) => state.dialog);
+  if (!dialog) return null;
+
+  const { kind, title, message, actions, confirmLabel, cancelLabel = 'Cancel', destructive, close } = dialog;
+  const dismiss = () => close();
+  const clear = { paddingTop: top + space.md, paddingBottom: bottom + space.md };
+
+  return (
+    <Layer label={title ?? 'Actions'} onClose={dismiss}>
+      <View onAccessibilityEscape={dismiss} style={[styles.scrim, kind === 'actions' && styles.low, clear]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+        <ScrollView bounces={false} style={styles.panel} contentContainerStyle={styles.content}>
+          {title || message ? (
+            <View style={styles.words}>
+              {title ? (
+                <Text role="heading" variant={actions ? 'strong' : 'title'} centred>
+                  {title}
+                </Text>
+              ) : null}
+              {message ? (
+                <Text tone="secondary" centred>
+                  {message}
+                </Text>
+              ) : null}
+            </View>
+          ) : null}
+          {actions ? (
+            actions.map((action) => <Action key={action.label} action={action} onPress={() => close(action)} />)
+          ) : (
+            <Button kind={destructive ? 'danger' : 'primary'} title={confirmLabel} onPress={() => close(true)} />
+          )}
+          {cancelLabel && <Button kind="plain" title={cancelLabel} onPress={dismiss} />}
+        </ScrollView>
+      </View>
+    </Layer>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    backgroundColor: colors.scrim,
+  },
+  low: { justifyContent: 'flex-end' },
+  panel: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 420,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  content: { gap: 6, padding: space.lg, paddingBottom: space.sm },
+  words: { gap: 6, padding: space.sm, paddingBottom: space.md },
+  action: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.well,
+  },
+  actionLabel: { flex: 1, textAlign: 'left' },
+}));

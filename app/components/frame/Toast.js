@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useTabBarSpace } from '../../hooks/useTabBarSpace';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { useDialogs } from '../../stores/dialogs';
+import Text from '../Text';
+
+const readingTime = (message) => Math.max(3500, message.length * 70);
+
+/** Shows the latest `toast` above the tab bar for long enough to read it. */
+export default function Toast() {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const bottom = useTabBarSpace() + space.md;
+  const notice = useDialogs((state) => state.notice);
+
+  useEffect(() => {
+    if (!notice) return undefined;
+    const timer = setTimeout(() => useDialogs.setState({ notice: null }), readingTime(notice.message));
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  return (
+    <View role="status" style={[styles.place, { bottom }]}>
+      {notice && (
+        <View style={styles.toast}>
+          <Text variant="label" tone="onToast" centred>
+            {notice.message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadows, space }) => ({
+  place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    paddingHorizontal: 20,
+    paddingVertical: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,53 @@
+import { APP_NAME } from '@hereabouts/core/product';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useTheme } from '../hooks/useTheme';
+import { useSession } from '../stores/session';
+import ChatRoomScreen from '../views/ChatRoomScreen';
+import CheckInScreen from '../views/CheckInScreen';
+import ComposeScreen from '../views/ComposeScreen';
+import MapViewScreen from '../views/MapViewScreen';
+import PlaceDetailScreen from '../views/PlaceDetailScreen';
+import ProfileSetupScreen from '../views/ProfileSetupScreen';
+import ReviewEditorScreen from '../views/ReviewEditorScreen';
+import SettingsScreen from '../views/SettingsScreen';
+import WelcomeScreen from '../views/WelcomeScreen';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+import Tabs from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+const documentTitle = { formatter: () => APP_NAME };
+
+export default function AppNavigator() {
+  const stage = useSession((session) => session.stage);
+  const { colors, dark } = useTheme();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [colors, dark],
+  );
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={documentTitle}>
+      <Navigator screenOptions={{ headerShown: false, animation }}>
+        {stage === 'guest' && <Screen name="Welcome" component={WelcomeScreen} />}
+        {stage === 'setup' && <Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+        {stage === 'member' && (
+          <>
+            <Screen name="Tabs" component={Tabs} />
+            <Screen name="MapView" component={MapViewScreen} />
+            <Screen name="PlaceDetail" component={PlaceDetailScreen} />
+            <Screen name="CheckIn" component={CheckInScreen} />
+            <Screen name="ChatRoom" component={ChatRoomScreen} />
+            <Screen name="Compose" component={ComposeScreen} />
+            <Screen name="ReviewEditor" component={ReviewEditorScreen} />
+            <Screen name="Settings" component={SettingsScreen} />
+          </>
+        )}
+      </Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,104 @@
+import { useEffect, useState } from 'react';
+import { Animated, View } from 'react-native';
+import Icon from '../components/Icon';
+import Tappable from '../components/Tappable';
+import Text from '../components/Text';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useTabBarSpace } from '../hooks/useTabBarSpace';
+import { makeStyles, useTheme } from '../hooks/useTheme';
+import { springTo } from '../utils/spring';
+
+function Tab({ name, options: { icon, tabBarBadge }, active, onPress }) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role="tab"
+      label={tabBarBadge ? `${name}, ${tabBarBadge} unread` : name}
+      aria-selected={active}
+      pressedScale={0.88}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, active && styles.activePill]}>
+        <Icon name={active ? icon : `${icon}-outline`} size={23} tone={active ? 'onAccent' : 'secondary'} />
+        {tabBarBadge && !active ? (
+          <View style={styles.badge}>
+            <Text variant="overline" tone="onAccent" allowFontScaling={false} style={styles.count}>
+              {tabBarBadge > 99 ? '99+' : tabBarBadge}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+    </Tappable>
+  );
+}
+
+/** The floating capsule. A tint slides under the active tab. */
+export default function TabBar({ state, descriptors, navigation }) {
+  const styles = useStyles();
+  const bottom = useTabBarSpace() - useTheme().size.tabBar;
+  const still = useReducedMotion();
+  const [tabWidth, setTabWidth] = useState(0);
+  const [slot] = useState(() => new Animated.Value(state.index));
+
+  useEffect(() => {
+    if (still) slot.setValue(state.index);
+    else springTo(slot, state.index);
+  }, [slot, state.index, still]);
+
+  const open = ({ key, name }) => {
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  };
+  const measure = ({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / state.routes.length);
+
+  return (
+    <View style={[styles.capsule, { bottom }]}>
+      <View role="tablist" onLayout={measure} style={styles.tabs}>
+        <Animated.View
+          style={[styles.tint, { width: tabWidth, transform: [{ translateX: Animated.multiply(slot, tabWidth) }] }]}
+        />
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name}
+            options={descriptors[route.key].options}
+            active={index === state.index}
+            onPress={() => open(route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
+  capsule: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    height: size.tabBar,
+    padding: 7,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.bar,
+    boxShadow: shadows.floating,
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
+  tint: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.pill, backgroundColor: colors.tint },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  pill: { width: 48, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
+  activePill: { backgroundColor: colors.accent, boxShadow: shadows.glow },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    left: 26,
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+  count: { letterSpacing: 0, textAlign: 'center' },
+}));

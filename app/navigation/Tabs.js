@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChatsScreen from '../views/ChatsScreen';
+import ExploreScreen from '../views/ExploreScreen';
+import FeedScreen from '../views/FeedScreen';
+import LeaderboardScreen from '../views/LeaderboardScreen';
+import ProfileScreen from '../views/ProfileScreen';
+import TabBar from './TabBar';
+
+const { Navigator, Screen } = createBottomTabNavigator();
+const drawTabBar = (props) => <TabBar {...props} />;
+
+export default function Tabs() {
+  return (
+    <Navigator backBehavior="history" tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+      <Screen name="Explore" component={ExploreScreen} options={{ icon: 'compass' }} />
+      <Screen name="Chats" component={ChatsScreen} options={{ icon: 'chatbubbles' }} />
+      <Screen name="Feed" component={FeedScreen} options={{ icon: 'images' }} />
+      <Screen name="Leaderboard" component={LeaderboardScreen} options={{ icon: 'trophy' }} />
+      <Screen name="Profile" component={ProfileScreen} options={{ icon: 'person' }} />
+    </Navigator>
+  );
+}

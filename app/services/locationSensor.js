@@ -1,0 +1,36 @@
+import * as Location from 'expo-location';
+import { Linking } from 'react-native';
+
+const toFix = ({ coords }) => ({ lat: coords.latitude, lon: coords.longitude, accuracy: coords.accuracy });
+
+const toPermission = ({ status, ios, android }) => ({
+  permission: status,
+  approximate: ios?.accuracy === 'reduced' || android?.accuracy === 'coarse',
+});
+
+/** The device's own idea of where it is. Only services/position.js may use it. */
+export const sensor = {
+  permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+
+  ask: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+
+  settingsAdvice: 'Allow precise location while using the app, in your phone’s settings.',
+  openSettings: () => Linking.openSettings(),
+
+  async lastKnown() {
+    const location = await Location.getLastKnownPositionAsync();
+    return location && toFix(location);
+  },
+
+  async current({ precise }) {
+    const accuracy = precise ? Location.Accuracy.High : Location.Accuracy.Balanced;
+    // Android would otherwise offer to change its settings at every background attempt.
+    return toFix(await Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: precise }));
+  },
+
+  watch(onFix, onError) {
+    const options = { accuracy: Location.Accuracy.Balanced, distanceInterval: 20, mayShowUserSettingsDialog: false };
+    const watching = Location.watchPositionAsync(options, (location) => onFix(toFix(location))).catch(onError);
+    return () => watching.then((subscription) => subscription?.remove());
+  },
+};

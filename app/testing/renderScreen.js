@@ -1,0 +1,44 @@
+import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { renderAsync } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AppFrame from '../components/frame/AppFrame';
+import { linking } from '../navigation/linking';
+import { queryClient } from '../services/queryClient';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+const { Tabs, ...stack } = linking.config.screens;
+const ROUTES = ['Tabs', ...Object.keys(Tabs.screens), ...Object.keys(stack)];
+const Blank = () => null;
+
+/**
+ * Draws a screen, or any component, inside the app's providers, banners and dialogs, on top of the tabs. Every other
+ * route is blank; `currentRoute()` says where the user has been taken.
+ */
+export async function renderScreen(Component, params) {
+  const navigation = createNavigationContainerRef();
+  await renderAsync(
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <AppFrame>
+            <NavigationContainer
+              ref={navigation}
+              initialState={{ routes: [{ name: 'Tabs' }, { name: 'Tested', params }] }}
+            >
+              <Navigator screenOptions={{ headerShown: false }}>
+                {ROUTES.map((name) => (
+                  <Screen key={name} name={name} component={Blank} />
+                ))}
+                <Screen name="Tested" component={Component} />
+              </Navigator>
+            </NavigationContainer>
+          </AppFrame>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>,
+  );
+  return { currentRoute: () => navigation.getCurrentRoute() };
+}
