@@ -1,0 +1,37 @@
+import { CELL_FRESH_FOR } from '@hereabouts/core/limits';
+import { createCache } from '../cluster/cache.js';
+import { locationRequired } from '../errors.js';
+
+export function createUsers({ db, bus, clock }) {
+  const cache = createCache(bus, 'users', 50_000);
+  const select = (from, id) => from.selectFrom('users').selectAll().where('id', '=', id);
+  const load = (id) => select(db, id).executeTakeFirst();
+
+  return {
+    /** The user's row, cached and shared: do not change it. Undefined if there is none. */
+    get: (id) => cache.get(id, load),
+
+    /** Reads the row inside a transaction and holds it, so that one user's racing requests take turns. */
+    lock: (trx, id) => select(trx, id).forNoKeyUpdate().executeTakeFirst(),
+
+    /** Call after committing any change to a user's row. */
+    changed: (id) => cache.drop(id),
+
+    async update(id, fields) {
+      await db.updateTable('users').set(fields).where('id', '=', id).execute();
+      await cache.drop(id);
+    },
+
+    /** The cell that the user stands in, for sending and posting. */
+    freshCell(user) {
+      if (!user.cell || clock.now() - user.cellAt >= CELL_FRESH_FOR) throw locationRequired();
+      return user.cell;
+    },
+
+    /** The cell that a read is about: the one asked for, or else the user's latest. */
+    viewedCell(user, asked) {
+      if (!asked && !user.cell) throw locationRequired();
+      return asked ?? user.cell;
+    },
+  };
+}

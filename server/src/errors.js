@@ -1,0 +1,23 @@
+/** A request that we decline. It reaches the caller as `{code, message, ...details}`, and is never logged. */
+export class Refusal extends Error {
+  constructor(status, code, message, details = {}) {
+    super(message);
+    Object.assign(this, { status, code, details });
+  }
+}
+
+export const invalid = (message) => new Refusal(400, 'invalid', message);
+export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in to continue.');
+export const notFound = (what = 'That') => new Refusal(404, 'not_found', `${what} was not found.`);
+export const tooLarge = (message) => new Refusal(413, 'too_large', message);
+
+export const suspended = () =>
+  new Refusal(403, 'suspended', 'Your account is suspended. You can read, but not post.', { status: 'suspended' });
+
+export const locationRequired = () => new Refusal(409, 'location_required', 'Turn on location to do that.');
+
+export const rateLimited = (retryAfterMs) =>
+  new Refusal(429, 'rate_limited', 'That was too quick. Try again in a moment.', { retryAfterMs });
+
+/** Something that the operator has to put right. Commands print its message, with no stack trace. */
+export class OperatorError extends Error {}

@@ -1,0 +1,51 @@
+import { MINUTE } from '@hereabouts/core/time';
+import Fastify, { LogController } from 'fastify';
+import { notFound } from '../errors.js';
+import { operationsRoutes } from '../operations/routes.js';
+import { sendFailure } from './failures.js';
+import { useEndpoints } from './routing.js';
+import { readCertificate, secureTransport } from './transport.js';
+import { webAppRoutes } from './web-app.js';
+
+// Room for the longest text, 64 KB, even when JSON escapes every character of it.
+export const BODY_BYTES = 256 * 1024;
+
+/** Each is `(app, site) => void`, and gets a Fastify scope of its own. */
+const FEATURES = [
+  // Plumbing
+  operationsRoutes,
+  webAppRoutes,
+
+  // People
+
+  // Places
+
+  // Chat
+
+  // Posts
+];
+
+export async function buildApp(site) {
+  const { config, log } = site;
+  const app = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    // The logger holds nothing of a request, so a child for each would be wasted work.
+    childLoggerFactory: () => log,
+    https: readCertificate(config),
+    trustProxy: config.TRUST_PROXY,
+    bodyLimit: BODY_BYTES,
+    // Long enough for a 50 MB video on a slow link.
+    requestTimeout: 10 * MINUTE,
+    forceCloseConnections: 'idle',
+    frameworkErrors: sendFailure,
+  });
+
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler((request, reply) => sendFailure(notFound('That route'), request, reply));
+  secureTransport(app, config);
+  useEndpoints(app, site);
+  for (const routes of FEATURES) app.register(async (scope) => routes(scope, site));
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,57 @@
+import { Failure } from '@hereabouts/core/wire/common';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { guardFor } from './access.js';
+
+const DONE = { ok: true };
+
+/**
+ * Adds `app.serve(endpoint, [options], handler)`, which serves one of core's endpoints with its schemas and its guard.
+ * The handler gets Fastify's request, with `user` and `sessionId`. Its result goes out through the reply schema, so a
+ * column cannot leak by accident; a string goes out as it is, for replies that were serialised once and cached.
+ *
+ * A route added in Fastify's own way names its `access` and `limit` in `config`. `app.routeTable` lists them all.
+ */
+export function useEndpoints(app, site) {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.decorateRequest('user', null);
+  app.decorateRequest('sessionId', null);
+  app.decorate('routeTable', []);
+
+  // Clients often name JSON on a request that has no body, such as a like.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : parseJson(request, text, done),
+  );
+
+  app.addHook('onRoute', (route) => {
+    const { method, url, schema, config: { access, limit } = {} } = route;
+    if (!access) throw new Error(`${method} ${url} does not say who may call it.`);
+    route.onRequest = [guardFor(site, { method, access, limit }), ...[route.onRequest ?? []].flat()];
+    app.routeTable.push({ method, url, access, schema });
+  });
+
+  app.decorate('serve', function serve({ method, path, access, summary, params, query, body, reply }, ...rest) {
+    const handler = rest.pop();
+    const [{ limit, ...options } = {}] = rest;
+    this.route({
+      method,
+      url: path,
+      config: { access, limit },
+      schema: {
+        summary,
+        security: access === 'public' ? [] : [{ [access === 'staff' ? 'staff' : 'user']: [] }],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { 200: reply, '4xx': Failure },
+      },
+      async handler(request, response) {
+        const result = (await handler(request, response)) ?? DONE;
+        if (typeof result === 'string') response.type('application/json; charset=utf-8');
+        return result;
+      },
+      ...options,
+    });
+  });
+}

@@ -1,0 +1,68 @@
+import { readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
+import helmet from 'helmet';
+import { isLoopback } from '../config.js';
+import { OperatorError, Refusal } from '../errors.js';
+
+export function readCertificate({ TLS_CERT, TLS_KEY }) {
+  if (!TLS_CERT) return undefined;
+  try {
+    const pair = { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) };
+    createSecureContext(pair);
+    return pair;
+  } catch (error) {
+    throw new OperatorError(`TLS_CERT and TLS_KEY must be a readable, matching PEM pair: ${error.message}`);
+  }
+}
+
+/** Helmet's headers do not depend on the request, so they are worked out once. */
+function securityHeaders({ TLS_CERT, TRUST_PROXY }) {
+  const headers = {};
+  const collector = { setHeader: (name, value) => (headers[name.toLowerCase()] = value), removeHeader() {} };
+  helmet({
+    strictTransportSecurity: Boolean(TLS_CERT || TRUST_PROXY),
+    xFrameOptions: { action: 'deny' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // Skia is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  })({}, collector, (error) => {
+    if (error) throw error;
+  });
+  // Replies hold chat and profiles, which no cache may keep. Routes that serve anything else say so themselves.
+  return { ...headers, 'cache-control': 'no-store' };
+}
+
+const FORWARDING = ['forwarded', 'x-forwarded-for', 'x-forwarded-host', 'x-forwarded-proto', 'x-real-ip', 'via'];
+
+// Local mode prints sign-in codes and lets anyone pretend a position, so a proxy must not publish it by accident.
+const isForwarded = (request) =>
+  FORWARDING.some((name) => name in request.headers) || !isLoopback(request.hostname.toLowerCase());
+
+const localOnly = () =>
+  new Refusal(
+    403,
+    'local_only',
+    'This server is in local mode and answers only its own machine. To publish it, set PUBLIC_URL to its HTTPS ' +
+      'address, SMTP_URL, and either TRUST_PROXY or TLS_CERT and TLS_KEY.',
+  );
+
+export function secureTransport(app, config) {
+  const headers = securityHeaders(config);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(headers);
+    done(config.localMode && isForwarded(request) ? localOnly() : undefined);
+  });
+}

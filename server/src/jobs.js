@@ -1,0 +1,51 @@
+import { SECOND } from '@hereabouts/core/time';
+
+const CHECK_EVERY = 2 * SECOND;
+const RETRY_AFTER = 30 * SECOND;
+
+/**
+ * Periodic work. It runs at start and then whenever the clock says that it is due, so it catches up after a sleep or a
+ * clock jump. The turn is taken from the rate limiter, which servers share, so only one of them does each round.
+ */
+export function createJobs({ clock, limiter, log }) {
+  const jobs = [];
+  let timer;
+
+  async function attempt(job) {
+    const retrying = clock.now() >= job.retryAt;
+    if (!retrying && (await limiter.take(`job:${job.name}`, { burst: 1, interval: job.interval })) > 0) return;
+    job.retryAt = Infinity;
+    try {
+      await job.work();
+    } catch (err) {
+      job.retryAt = clock.now() + RETRY_AFTER;
+      log.error({ err, job: job.name }, 'periodic work failed');
+    }
+  }
+
+  // Each job runs by itself, so that a slow one never holds up the purge.
+  const begin = (job) => (job.running ??= attempt(job).finally(() => (job.running = null)));
+  const settle = () => Promise.all(jobs.map((job) => job.running));
+
+  return {
+    every(name, interval, work) {
+      jobs.push({ name, interval, work, retryAt: Infinity, running: null });
+    },
+
+    /** Resolves once everything that is due now has been done. */
+    async runDue() {
+      await settle();
+      await Promise.all(jobs.map(begin));
+    },
+
+    async start() {
+      await this.runDue();
+      timer = setInterval(() => jobs.forEach(begin), CHECK_EVERY);
+    },
+
+    async stop() {
+      clearInterval(timer);
+      await settle();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { listeningUrl } from './config.js';
+import { OperatorError } from './errors.js';
+import { buildApp } from './http/app.js';
+import { createLog } from './log.js';
+import { buildSite } from './site.js';
+
+async function listen(app, { HOST, PORT }) {
+  try {
+    await app.listen({ host: HOST, port: PORT });
+  } catch (error) {
+    if (!['listen', 'getaddrinfo'].includes(error.syscall)) throw error;
+    throw new OperatorError(`Cannot listen on ${HOST}:${PORT} (${error.code}). Set another PORT or HOST.`);
+  }
+}
+
+/**
+ * Starts a server and gives `{site, app, url, close}`.
+ *
+ * `prepare(site)` runs after the migrations and before the first request. `mailer` stands in for SMTP.
+ */
+export async function startServer({ config, clock = { now: () => Date.now() }, logStream, mailer, prepare }) {
+  const closers = [];
+  const onClose = (closer) => closers.push(closer);
+  async function closeAll() {
+    while (closers.length) await closers.pop()();
+  }
+  let closing;
+  const close = () => (closing ??= closeAll());
+
+  try {
+    const log = createLog(config.LOG_LEVEL, logStream);
+    const site = await buildSite({ config, clock, log, mailer, onClose });
+    await prepare?.(site);
+    const app = await buildApp(site);
+
+    onClose(() => site.jobs.stop());
+    await site.jobs.start();
+
+    onClose(() => app.close());
+    await listen(app, config);
+    const url = listeningUrl(config, app.server.address().port);
+    site.publicUrl = config.PUBLIC_URL ? new URL(config.PUBLIC_URL).origin : url;
+    return { site, app, url, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

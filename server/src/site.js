@@ -1,0 +1,32 @@
+import { createSessions } from './accounts/sessions.js';
+import { createUsers } from './accounts/users.js';
+import { createLocalBus } from './cluster/bus.js';
+import { createLocalLimiter } from './cluster/limiter.js';
+import { openDatabase } from './database/open.js';
+import { createJobs } from './jobs.js';
+import { createMediaLibrary } from './media/library.js';
+import { createVisibility } from './safety/visibility.js';
+import { ensureSecret } from './secrets.js';
+
+/**
+ * Builds the site: the plumbing and each feature's logic, with nothing of HTTP. A feature is handed the site, and may
+ * take at once what stands above it here. What stands below, it reaches through `site` when it is called.
+ */
+export async function buildSite(given) {
+  const { config, clock, log, onClose } = given;
+  // `content` holds, for each type that can be reported, what moderation and account deletion need of it.
+  const site = { ...given, content: {} };
+
+  site.db = await openDatabase(config, log, onClose);
+  site.secrets = { auth: ensureSecret(config, 'AUTH_SECRET'), staff: ensureSecret(config, 'STAFF_SECRET') };
+  site.bus = createLocalBus(log);
+  site.limiter = createLocalLimiter(clock);
+  site.jobs = createJobs(site);
+
+  site.users = createUsers(site);
+  site.sessions = createSessions(site);
+  site.visibility = createVisibility(site);
+  site.media = createMediaLibrary(site);
+
+  return site;
+}

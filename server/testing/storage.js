@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import pg from 'pg';
+import { openEmbeddedPool } from '../src/database/embedded.js';
+
+export const scratchFolder = () => mkdtempSync(path.join(tmpdir(), 'hereabouts-test-'));
+
+// Making an empty embedded database takes seconds and copying one does not. It is remade with node_modules.
+const BLANK = fileURLToPath(new URL('../../node_modules/.cache/hereabouts/blank-database', import.meta.url));
+
+async function copyBlankDatabase(folder) {
+  if (!existsSync(BLANK)) {
+    const draft = `${BLANK}-${randomUUID()}`;
+    mkdirSync(draft, { recursive: true });
+    await (await openEmbeddedPool(draft)).end();
+    try {
+      renameSync(draft, BLANK);
+    } catch (error) {
+      // Another test file got there first.
+      if (!existsSync(BLANK)) throw error;
+      rmSync(draft, { recursive: true });
+    }
+  }
+  cpSync(BLANK, folder, { recursive: true });
+}
+
+async function asSuperuser(connectionString, statement) {
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/**
+ * Empty storage for one site, as `{env, remove}`. It is on the PostgreSQL server at `postgresUrl`, which `npm test`
+ * sets for its second round, and otherwise embedded. Pass null to have it embedded in either round.
+ */
+export async function createStorage(postgresUrl = process.env.TEST_POSTGRES_URL) {
+  const DATA_DIR = scratchFolder();
+  const removeFolder = () => rmSync(DATA_DIR, { recursive: true, force: true });
+  if (!postgresUrl) {
+    await copyBlankDatabase(path.join(DATA_DIR, 'database'));
+    return { env: { DATA_DIR }, remove: removeFolder };
+  }
+
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await asSuperuser(postgresUrl, `create database ${name}`);
+  return {
+    env: { DATA_DIR, DATABASE_URL: new URL(`/${name}`, postgresUrl).href },
+    async remove() {
+      removeFolder();
+      await asSuperuser(postgresUrl, `drop database ${name} with (force)`);
+    },
+  };
+}
