@@ -5,6 +5,7 @@ import { createLocalLimiter } from './cluster/limiter.js';
 import { openDatabase } from './database/open.js';
 import { createJobs } from './jobs.js';
 import { createMediaLibrary } from './media/library.js';
+import { createUploads } from './media/uploads.js';
 import { createVisibility } from './safety/visibility.js';
 import { ensureSecret } from './secrets.js';
 
@@ -27,6 +28,7 @@ export async function buildSite(given) {
   site.sessions = createSessions(site);
   site.visibility = createVisibility(site);
   site.media = createMediaLibrary(site);
+  site.uploads = createUploads(site);
 
   return site;
 }

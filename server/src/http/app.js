@@ -1,6 +1,7 @@
 import { MINUTE } from '@hereabouts/core/time';
 import Fastify, { LogController } from 'fastify';
 import { notFound } from '../errors.js';
+import { mediaRoutes } from '../media/routes.js';
 import { operationsRoutes } from '../operations/routes.js';
 import { sendFailure } from './failures.js';
 import { useEndpoints } from './routing.js';
@@ -13,6 +14,7 @@ export const BODY_BYTES = 256 * 1024;
 /** Each is `(app, site) => void`, and gets a Fastify scope of its own. */
 const FEATURES = [
   // Plumbing
+  mediaRoutes,
   operationsRoutes,
   webAppRoutes,
 

@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { SECOND } from '@hereabouts/core/time';
 import { invalid } from '../errors.js';
+import { authorVisibleTo } from '../safety/visibility.js';
 
 const SWEEP_BATCH = 500;
 
@@ -36,6 +37,17 @@ export function createMediaLibrary({ db, clock, config, jobs }) {
     fileOf,
     sweep,
     update,
+
+    /** The upload at a URL, unless what it belongs to has expired, is hidden or is on its way out. */
+    findShown: (url) =>
+      db
+        .selectFrom('media')
+        .select('attachedTo')
+        .where((eb) => eb.and({ url, hidden: false }))
+        .where((eb) => eb('expiresAt', 'is', null).or('expiresAt', '>', clock.now()))
+        .where('ownerId', 'is not', null)
+        .where(authorVisibleTo(null, 'media.ownerId'))
+        .executeTakeFirst(),
 
     /** From the commit on, the URL answers 404. */
     retire: (trx, url) => update(trx, url, { expiresAt: 0 }),

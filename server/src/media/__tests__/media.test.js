@@ -1,0 +1,174 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { after, before, describe, test } from 'node:test';
+import { crc32 } from 'node:zlib';
+import { PHOTO_BYTES, VIDEO_BYTES } from '@hereabouts/core/limits';
+import { HOUR, MINUTE } from '@hereabouts/core/time';
+import sharp from 'sharp';
+import { photoTakenAt, picture } from '../../../testing/pictures.js';
+import { realData, skipWithout, skipWithoutRealData } from '../../../testing/programs.js';
+import { startTestServer } from '../../../testing/server.js';
+
+let server, ann;
+before(async () => {
+  server = await startTestServer();
+  ann = await server.signUp('ann');
+});
+after(() => server.close());
+
+async function upload(bytes, person = ann) {
+  const { status, body } = await person.upload(bytes);
+  assert.equal(status, 200, JSON.stringify(body));
+  return body.url;
+}
+const download = async (url) => (await server.guest.get(url)).body;
+const refusalOf = ({ status, body }) => `${status} ${body.code}`;
+const incoming = () => path.join(server.config.MEDIA_DIR, 'incoming');
+const attach = (url, ownerId, to, expiresAt) =>
+  server.site.media.attach(server.site.db, { url, ownerId, to, expiresAt });
+const positionsIn = (input) => execFileSync('exiftool', ['-ee', '-gps*', '-location*', '-'], { input }).toString();
+
+describe('photos', () => {
+  test('metadata is stripped, and the file needs no token', async () => {
+    const original = await photoTakenAt({ GPSLatitude: '41/1 8/1 49/1', GPSLongitude: '8/1 36/1 38/1' });
+    assert.ok((await sharp(original).metadata()).exif);
+    const { exif, xmp, format } = await sharp(await download(await upload(original))).metadata();
+    assert.deepEqual({ exif, xmp, format }, { exif: undefined, xmp: undefined, format: 'jpeg' });
+  });
+
+  test('a sideways photo is turned upright, and a huge one is scaled down', async () => {
+    const sideways = await picture(4000, 1000).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+    const { width, height } = await sharp(await download(await upload(sideways))).metadata();
+    assert.deepEqual([width, height], [512, 2048]);
+  });
+
+  test('transparency is kept', async () => {
+    const url = await upload(await picture().ensureAlpha(0.5).png().toBuffer());
+    assert.equal((await sharp(await download(url)).metadata()).hasAlpha, true);
+  });
+
+  test('the content decides, not the name', async () => {
+    const whole = await picture(600, 600).jpeg().toBuffer();
+    for (const bytes of ['<svg xmlns="http://www.w3.org/2000/svg"/>', '', whole.subarray(0, whole.length / 2)]) {
+      assert.equal(refusalOf(await ann.upload(bytes, 'photo.jpg')), '415 unsupported');
+    }
+    assert.equal((await ann.upload(whole, 'notes.txt')).status, 200);
+  });
+
+  test('too many bytes or pixels are refused, and nothing is left behind', async () => {
+    const padded = (size) =>
+      picture()
+        .jpeg()
+        .toBuffer()
+        .then((jpeg) => Buffer.concat([jpeg], size));
+    assert.equal((await ann.upload(await padded(PHOTO_BYTES))).status, 200);
+    for (const size of [PHOTO_BYTES + 1, VIDEO_BYTES + 1, VIDEO_BYTES * 1.2]) {
+      assert.equal(refusalOf(await ann.upload(await padded(size))), '413 too_large');
+    }
+
+    const boastful = await picture().png().toBuffer();
+    [16, 20].forEach((offset) => boastful.writeUInt32BE(30_000, offset));
+    boastful.writeUInt32BE(crc32(boastful.subarray(12, 29)), 29);
+    assert.match((await ann.upload(boastful)).body.message, /megapixels/);
+    assert.deepEqual(readdirSync(incoming()), []);
+  });
+});
+
+describe('videos', { skip: skipWithout('ffmpeg', 'exiftool') }, () => {
+  function film(seconds, name, ...more) {
+    const file = path.join(server.config.DATA_DIR, name);
+    const sources = [`testsrc=d=${seconds}:s=64x48:r=5`, `sine=d=${seconds}:r=8000`];
+    const inputs = sources.flatMap((source) => ['-f', 'lavfi', '-i', source]);
+    execFileSync('ffmpeg', ['-v', 'error', '-y', ...inputs, '-pix_fmt', 'yuv420p', ...more, file]);
+    return readFileSync(file);
+  }
+
+  test("a MOV's location is stripped, and the result plays and takes range requests", async () => {
+    const original = film(30, 'clip.mov', '-metadata', 'location=+41.1469-008.6107/');
+    assert.match(positionsIn(original), /41/);
+    const url = await upload(original);
+    const stored = await download(url);
+    assert.equal(positionsIn(stored), '');
+    execFileSync('ffmpeg', ['-v', 'error', '-xerror', '-i', '-', '-f', 'null', '-'], { input: stored });
+
+    const { status, headers, body } = await server.guest.get(url, { range: 'bytes=4-7' });
+    assert.deepEqual([status, headers.get('content-type'), body.toString()], [206, 'video/mp4', 'ftyp']);
+    await assert.rejects(attach(url, ann.id, 'message'), { code: 'invalid' });
+    assert.equal(await attach(url, ann.id, 'post'), 'video');
+  });
+
+  test('one that is too long, cut short or has no picture is refused', async () => {
+    assert.equal(refusalOf(await ann.upload(film(31, 'long.mp4'))), '422 too_long');
+    assert.equal(refusalOf(await ann.upload(film(2, 'sound.mp4', '-vn'))), '415 unsupported');
+    const whole = film(10, 'whole.mp4', '-movflags', 'faststart');
+    assert.equal(refusalOf(await ann.upload(whole.subarray(0, whole.length / 2))), '415 unsupported');
+  });
+});
+
+describe('files from real cameras', { skip: skipWithoutRealData || skipWithout('exiftool') }, () => {
+  const uploadReal = async (name) => download(await upload(readFileSync(realData(`media/${name}`))));
+
+  for (const name of [
+    'iphone4-gps.jpg',
+    'sony-hx5v-gps.jpg',
+    'htc-desire-gps.webp',
+    'iphone11-gps.heic',
+    'flir-gps.mp4',
+  ]) {
+    test(`${name} opens and holds no position`, async () => {
+      assert.notEqual(positionsIn(readFileSync(realData(`media/${name}`))), '');
+      const stored = await uploadReal(name);
+      assert.equal(positionsIn(stored), '');
+      assert.ok(Number(execFileSync('exiftool', ['-s3', '-ImageWidth', '-'], { input: stored })) > 100);
+    });
+  }
+
+  test('the two orientation samples come out upright, and so alike', async () => {
+    const thumbnails = [];
+    for (const orientation of [6, 8]) {
+      const image = sharp(await uploadReal(`landscape-orientation-${orientation}.jpg`));
+      const { width, height } = await image.metadata();
+      assert.ok(width > height);
+      thumbnails.push(await image.resize(6, 4).greyscale().raw().toBuffer());
+    }
+    assert.ok(thumbnails[0].every((value, index) => Math.abs(value - thumbnails[1][index]) < 20));
+  });
+});
+
+describe('the life of an upload', () => {
+  const fresh = async () => upload(await picture().jpeg().toBuffer());
+
+  test('only its owner can attach it, and only once', async () => {
+    const url = await fresh();
+    await assert.rejects(attach(url, (await server.signUp('bob')).id, 'post'), { code: 'invalid' });
+    assert.equal(await attach(url, ann.id, 'post'), 'photo');
+    await assert.rejects(attach(url, ann.id, 'post'), { code: 'invalid' });
+  });
+
+  test('it is 404 from the moment its content expires, and then the file goes', async () => {
+    const url = await fresh();
+    await attach(url, ann.id, 'message', server.clock.now() + MINUTE);
+    assert.equal((await server.guest.get(url)).headers.get('cache-control'), 'no-store');
+    server.clock.set(server.clock.now() + MINUTE);
+    assert.equal((await server.guest.get(url)).status, 404);
+    await server.advance(0);
+    assert.equal(existsSync(server.site.media.fileOf(url)), false);
+  });
+
+  test('one that is never attached is purged, as is a raw upload that a crash left', async () => {
+    const [unused, used] = [await fresh(), await fresh()];
+    await attach(used, ann.id, 'avatar');
+    writeFileSync(path.join(incoming(), `${server.clock.now()}-left`), 'raw');
+    await server.advance(HOUR);
+    assert.deepEqual([unused, used].map(server.site.media.fileOf).map(existsSync), [false, true]);
+    assert.deepEqual(readdirSync(incoming()), []);
+  });
+
+  test('nothing else in the folder is served', async () => {
+    for (const name of ['incoming', '..%2Flock', '%00.jpg']) {
+      assert.equal((await server.guest.get(`/media/${name}`)).status, 404);
+    }
+  });
+});

@@ -1,0 +1,15 @@
+import { PHOTO_BYTES, VIDEO_BYTES, VIDEO_SECONDS } from '@hereabouts/core/limits';
+import { Refusal, tooLarge } from '../errors.js';
+
+export const MOST_PIXELS = 64_000_000;
+
+const megabytes = (bytes) => bytes / 1024 / 1024;
+
+export const unsupported = (message) => new Refusal(415, 'unsupported', message);
+export const wrongType = () => unsupported('Use a JPEG, PNG, WebP or HEIC photo, or an MP4 or MOV video.');
+export const damaged = (kind) => unsupported(`That ${kind} is damaged or incomplete.`);
+export const tooManyPixels = () => tooLarge(`A photo can have up to ${MOST_PIXELS / 1e6} megapixels.`);
+export const tooLong = () => new Refusal(422, 'too_long', `A video can be up to ${VIDEO_SECONDS} seconds long.`);
+
+export const tooManyBytes = () =>
+  tooLarge(`A photo can be up to ${megabytes(PHOTO_BYTES)} MB, and a video up to ${megabytes(VIDEO_BYTES)} MB.`);
