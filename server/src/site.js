@@ -6,6 +6,7 @@ import { openDatabase } from './database/open.js';
 import { createJobs } from './jobs.js';
 import { createMediaLibrary } from './media/library.js';
 import { createUploads } from './media/uploads.js';
+import { createProgress } from './progress/progress.js';
 import { createVisibility } from './safety/visibility.js';
 import { ensureSecret } from './secrets.js';
 
@@ -28,6 +29,7 @@ export async function buildSite(given) {
   site.sessions = createSessions(site);
   site.visibility = createVisibility(site);
   site.media = createMediaLibrary(site);
+  site.progress = createProgress(site);
   site.uploads = createUploads(site);
 
   return site;

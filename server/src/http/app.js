@@ -3,6 +3,7 @@ import Fastify, { LogController } from 'fastify';
 import { notFound } from '../errors.js';
 import { mediaRoutes } from '../media/routes.js';
 import { operationsRoutes } from '../operations/routes.js';
+import { progressRoutes } from '../progress/routes.js';
 import { sendFailure } from './failures.js';
 import { useEndpoints } from './routing.js';
 import { readCertificate, secureTransport } from './transport.js';
@@ -25,6 +26,7 @@ const FEATURES = [
   // Chat
 
   // Posts
+  progressRoutes,
 ];
 
 export async function buildApp(site) {
