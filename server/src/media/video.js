@@ -1,23 +1,14 @@
 import { VIDEO_SECONDS } from '@hereabouts/core/limits';
-import {
-  BufferTarget,
-  Conversion,
-  EncodedPacketSink,
-  FilePathSource,
-  Input,
-  MP4,
-  Mp4OutputFormat,
-  Output,
-  QTFF,
-} from 'mediabunny';
+import { BufferTarget, Conversion, FilePathSource, Input, MP4, Mp4OutputFormat, Output, QTFF } from 'mediabunny';
 import { damaged, tooLong, unsupported } from './refusals.js';
 
 async function remux(input) {
-  const picture = await input.getPrimaryVideoTrack();
-  // The index of a file that was cut short still promises the whole length, so the last frame is read.
-  if (!picture || !(await new EncodedPacketSink(picture).getPacket(Infinity))) throw damaged('video');
+  const seconds = await input.computeDuration();
+  // The header of a file that was cut short still promises the whole length.
+  const cutShort = seconds < (await input.getDurationFromMetadata()) - 1;
+  if (cutShort || !(await input.getPrimaryVideoTrack())) throw damaged('video');
   // A camera that is told to stop at 30 seconds overruns by a few frames.
-  if (Math.round(await input.computeDuration()) > VIDEO_SECONDS) throw tooLong();
+  if (Math.round(seconds) > VIDEO_SECONDS) throw tooLong();
 
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target: new BufferTarget() });
   const conversion = await Conversion.init({ input, output, tracks: 'primary', tags: {}, showWarnings: false });
