@@ -1,7 +1,6 @@
 import { createSessions } from './accounts/sessions.js';
 import { createUsers } from './accounts/users.js';
-import { createLocalBus } from './cluster/bus.js';
-import { createLocalLimiter } from './cluster/limiter.js';
+import { joinCluster } from './cluster/join.js';
 import { openDatabase } from './database/open.js';
 import { createJobs } from './jobs.js';
 import { createMediaLibrary } from './media/library.js';
@@ -15,14 +14,13 @@ import { ensureSecret } from './secrets.js';
  * take at once what stands above it here. What stands below, it reaches through `site` when it is called.
  */
 export async function buildSite(given) {
-  const { config, clock, log, onClose } = given;
+  const { config, log, onClose } = given;
   // `content` holds, for each type that can be reported, what moderation and account deletion need of it.
   const site = { ...given, content: {} };
 
   site.db = await openDatabase(config, log, onClose);
   site.secrets = { auth: ensureSecret(config, 'AUTH_SECRET'), staff: ensureSecret(config, 'STAFF_SECRET') };
-  site.bus = createLocalBus(log);
-  site.limiter = createLocalLimiter(clock);
+  Object.assign(site, await joinCluster(site));
   site.jobs = createJobs(site);
 
   site.users = createUsers(site);
