@@ -35,3 +35,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   };
 });
+
+// As with requests, a socket that no test answers is unreachable: it never opens.
+jest.mock('../services/socket/openSocket', () => ({
+  openSocket: jest.fn(() => require('./fakeSocket').createFakeSocket()),
+}));
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
+jest.mock('expo-image-manipulator', () => require('./fakeImageManipulator'));

@@ -101,6 +101,7 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
       }
       return { room, leave };
     },
+    isShowing: (cell) => viewers.has(cell),
     /** `content` is any of `text`, `photo`, `replyToId` and `placeId`. */
     send: (roomId, content) => outbox.add({ roomId, ...content }),
     /** Sockets are open in the foreground only. */

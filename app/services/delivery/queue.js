@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { mayPass } from './failure.js';
 import { createAlarm, createTimer, retryDelay } from './timing.js';
 
+const LOCATION_REFUSALS = ['location_required', 'out_of_area'];
 const TIMED_OUT = { code: 'timed_out', message: 'There was no connection for 5 minutes.' };
 const MOVED = { code: 'moved', message: 'You moved to another area before it could be sent.' };
 
@@ -14,11 +15,11 @@ const MOVED = { code: 'moved', message: 'You moved to another area before it cou
  * with its payload, until it is retried or removed.
  *
  * @param saved    `{read(), write(entries)}`
- * @param where    `{cell(), report()}`: the believed cell, if known, and a way to make sure that the server has it
+ * @param where    `{cell(), report({force})}`: the believed cell, if known, and a way to make sure that the server has it
  * @param deliver  `(entry, {signal, amend, onProgress})`; `amend` saves work already done, such as an upload's URL
  */
-export function createQueue({ saved, clock, where, newId, deliver, onFailed, random = Math.random }) {
-  const store = createStore(() => ({ entries: [] }));
+export function createQueue({ saved, clock, where, newId, deliver, onFailed, random = Math.random, ...options }) {
+  const store = options.store ?? createStore(() => ({ entries: [] }));
   const alarm = createAlarm(clock, dropStale);
   const pause = createTimer(clock);
   let attempt = null;
@@ -63,6 +64,23 @@ export function createQueue({ saved, clock, where, newId, deliver, onFailed, ran
     }
   }
 
+  async function deliverFromHere(id, signal, force) {
+    await where.report({ force });
+    dropStale();
+    if (signal.aborted) return;
+    try {
+      await deliver(find(id), {
+        signal,
+        amend: (change) => !signal.aborted && commit(changed(id, { payload: { ...find(id).payload, ...change } })),
+        onProgress: (progress) => !signal.aborted && store.setState({ entries: changed(id, { progress }) }),
+      });
+    } catch (error) {
+      // The server's idea of the cell can be older than the app thinks, or come from the user's other phone.
+      if (force || signal.aborted || !LOCATION_REFUSALS.includes(error.code)) throw error;
+      await deliverFromHere(id, signal, true);
+    }
+  }
+
   async function sendNext() {
     const [entry] = waiting();
     if (!entry || attempt || pause.isRunning() || state !== 'running') return;
@@ -71,16 +89,10 @@ export function createQueue({ saved, clock, where, newId, deliver, onFailed, ran
     const { signal } = controller;
     attempt = { id, controller };
     try {
-      await where.report();
-      dropStale();
+      await deliverFromHere(id, signal, false);
       if (signal.aborted) return;
-      await deliver(find(id), {
-        signal,
-        amend: (change) => !signal.aborted && commit(changed(id, { payload: { ...find(id).payload, ...change } })),
-        onProgress: (progress) => !signal.aborted && store.setState({ entries: changed(id, { progress }) }),
-      });
       failures = 0;
-      if (attempt?.controller === controller) attempt = null;
+      attempt = null;
       remove(id);
     } catch (error) {
       if (signal.aborted) return;

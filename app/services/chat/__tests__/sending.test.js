@@ -126,11 +126,21 @@ test('a message that was given up, but had arrived, stops showing as failed', as
 
 test('the send limit delays a message, and a refusal fails it without holding up the next', async () => {
   const { server, clock, send, texts, failures } = await openRoom();
-  server.refusals.push('out_of_area', 'rate_limited', 'rate_limited');
+  server.refusals.push('suspended', 'rate_limited', 'rate_limited');
   ['refused', 'delayed', 'last'].forEach((text) => send(text));
   await clock.advance(2 * SECOND);
   expect(texts()).toEqual(['delayed', 'last']);
-  expect(failures()).toEqual([['refused', 'out_of_area']]);
+  expect(failures()).toEqual([['refused', 'suspended']]);
+});
+
+test('when the server doubts where the user is, it is told again, once', async () => {
+  const report = jest.fn(async () => {});
+  const { server, clock, send, texts, failures } = await openRoom({ where: { cell: () => ROOM, report } });
+  server.refusals.push('out_of_area', 'out_of_area', 'location_required');
+  ['too far', 'forgotten'].forEach((text) => send(text));
+  await clock.advance(0);
+  expect(report.mock.calls.map(([{ force }]) => force)).toEqual([false, true, false, true]);
+  expect([texts(), failures()]).toEqual([['forgotten'], [['too far', 'out_of_area']]]);
 });
 
 test('a photo is uploaded once, with progress, and its file is removed when the message is stored', async () => {

@@ -1,0 +1,105 @@
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import { Modal, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { FixedTheme, makeStyles, useTheme } from '../hooks/useTheme';
+import IconButton from './IconButton';
+
+const MOST_ZOOM = 5;
+const TAP_ZOOM = 2.5;
+const CLOSING_DRAG = 120;
+
+function Viewer({ uri, label, onClose }) {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const frame = useSharedValue({ width: 0, height: 0 });
+  const zoom = useSharedValue(1);
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
+
+  /** Glides to a zoom, with no edge of the picture pulled inside the screen. */
+  const settleAt = (scale) => {
+    'worklet';
+    const within = (offset, side) => clamp(offset, (-side * (scale - 1)) / 2, (side * (scale - 1)) / 2);
+    zoom.set(withTiming(scale));
+    x.set(withTiming(within(x.get(), frame.get().width)));
+    y.set(withTiming(within(y.get(), frame.get().height)));
+  };
+
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange }) => zoom.set(clamp(zoom.get() * scaleChange, 1, MOST_ZOOM)))
+    .onEnd(() => settleAt(zoom.get()));
+  const drag = Gesture.Pan()
+    .onChange(({ changeX, changeY }) => {
+      x.set(x.get() + changeX);
+      y.set(y.get() + changeY);
+    })
+    .onEnd(() => {
+      if (zoom.get() === 1 && Math.abs(y.get()) > CLOSING_DRAG) scheduleOnRN(onClose);
+      else settleAt(zoom.get());
+    });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(16)
+    .onEnd(() => settleAt(zoom.get() > 1 ? 1 : TAP_ZOOM));
+
+  const placed = useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],
+  }));
+
+  return (
+    // On Android a modal is a window of its own, outside the app's gesture root.
+    <GestureHandlerRootView style={styles.backdrop}>
+      <StatusBar style="light" />
+      <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
+        <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => frame.set(nativeEvent.layout)}>
+          <Animated.View style={[styles.picture, placed]}>
+            <Image
+              source={uri}
+              accessibilityLabel={label}
+              contentFit="contain"
+              cachePolicy="memory"
+              style={styles.picture}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <IconButton
+        kind="floating"
+        icon="close"
+        tone="text"
+        label="Close photo"
+        onPress={onClose}
+        style={[styles.close, { top: top + space.md }]}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+/** A photo on the whole screen while `uri` is set: pinch or tap twice to zoom, drag away to close. Never cached on disk. */
+export default function ImageViewer({ uri, label = 'Photo', onClose }) {
+  if (!uri) return null;
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <FixedTheme value="dark">
+        <Viewer uri={uri} label={label} onClose={onClose} />
+      </FixedTheme>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+  picture: { flex: 1, pointerEvents: 'none' },
+  close: { position: 'absolute', right: space.lg },
+}));

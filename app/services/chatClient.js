@@ -1,0 +1,46 @@
+import { toast } from '../stores/dialogs';
+import { call } from './api';
+import { createChatClient } from './chat/client';
+import { whileInForeground } from './foreground';
+import { discardMedia, sendMedia, sweepStrandedMedia } from './media';
+import { onSignOut } from './storage';
+import { clock, linkTo, newId, onSurroundingsChange, storage, where } from './surroundings';
+
+let client = null;
+
+/** The signed-in account's chat client (see chat/client.js), joined to the real world. */
+export function chatClient() {
+  client ??= createChatClient({
+    call,
+    clock,
+    where,
+    newId,
+    storage,
+    connect: (cell, handlers) => linkTo(`/ws?chat=${cell}`, handlers),
+    photos: { upload: sendMedia, discard: discardMedia },
+    onFailed({ payload, failure }) {
+      // An open room says so under the message itself.
+      if (!client.isShowing(payload.roomId)) toast(`A message was not sent. ${failure.message} It is kept in Chats.`);
+    },
+  });
+  return client;
+}
+
+/** Erases what expired while the app was closed and sends what was left waiting, whichever screen opens first. */
+export function runChat() {
+  const { setActive, nudge } = chatClient();
+  sweepStrandedMedia();
+  return whileInForeground(() => {
+    setActive(true);
+    const unsubscribe = onSurroundingsChange(nudge);
+    return () => {
+      unsubscribe();
+      setActive(false);
+    };
+  });
+}
+
+onSignOut(() => {
+  client?.stop();
+  client = null;
+});

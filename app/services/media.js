@@ -1,0 +1,117 @@
+import { VIDEO_BYTES, VIDEO_SECONDS } from '@hereabouts/core/limits';
+import { DAY } from '@hereabouts/core/time';
+import { uploadMedia } from '@hereabouts/core/wire/media';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { confirm, showActions, toast } from '../stores/dialogs';
+import { ApiError, call } from './api';
+import { formPart, removeFile, removeFilesOlderThan, videoSeconds } from './pickedFiles';
+import { onSignOut } from './storage';
+
+const LONGEST_SIDE = 1600;
+const JPEG_QUALITY = 0.82;
+// Long enough for a draft to be picked up again. Anything older was stranded when the app was killed.
+const STRANDED_AFTER = 7 * DAY;
+
+const refused = (code, message) => new ApiError({ code, message });
+const megabytes = (bytes) => bytes / 2 ** 20;
+
+async function mayUseCamera() {
+  if ((await ImagePicker.requestCameraPermissionsAsync()).granted) return true;
+  const agreed = await confirm({
+    title: 'The camera is off',
+    message: 'Allow the camera in your phone’s settings, or choose from your gallery.',
+    confirmLabel: 'Open settings',
+    cancelLabel: 'Not now',
+  });
+  if (agreed) await Linking.openSettings();
+  return false;
+}
+
+/** Redrawing also turns the photo upright and leaves its metadata, position included, on the phone. */
+async function preparePhoto(asset, longestSide) {
+  const context = ImageManipulator.manipulate(asset.uri);
+  const held = [context];
+  try {
+    if (Math.max(asset.width, asset.height) > longestSide) {
+      context.resize(asset.width >= asset.height ? { width: longestSide } : { height: longestSide });
+    }
+    const image = await context.renderAsync();
+    held.push(image);
+    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return { kind: 'photo', uri, mimeType: 'image/jpeg', width, height };
+  } finally {
+    held.forEach((native) => native.release());
+  }
+}
+
+function checkVideo(asset) {
+  // Recorders overshoot their limit by a few frames.
+  if (Math.round(videoSeconds(asset)) > VIDEO_SECONDS) {
+    throw refused('too_long', `Videos can be up to ${VIDEO_SECONDS} seconds long.`);
+  }
+  if (asset.fileSize > VIDEO_BYTES) throw refused('too_large', `Videos can be up to ${megabytes(VIDEO_BYTES)} MB.`);
+  const { uri, width, height, mimeType } = asset;
+  return { kind: 'video', uri, mimeType: mimeType ?? 'video/mp4', width, height };
+}
+
+/**
+ * Opens the `camera` or the `gallery` for one of `kinds` (photo, video). Resolves to plain data that can be saved,
+ * `{kind, uri, mimeType, width, height}`, or to null if the user backed out or has been told why the file will not do.
+ * The file is a temporary copy: pass it to `discardMedia` once it has been sent or given up.
+ */
+export async function pickMedia({ source, kinds = ['photo'], square = false, longestSide = LONGEST_SIDE }) {
+  if (source === 'camera' && !(await mayUseCamera())) return null;
+  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  let asset;
+  let media = null;
+  try {
+    const { assets } = await launch({
+      mediaTypes: kinds.map((kind) => (kind === 'video' ? 'videos' : 'images')),
+      videoMaxDuration: VIDEO_SECONDS,
+      ...(square && { allowsEditing: true, aspect: [1, 1] }),
+    });
+    [asset] = assets ?? [];
+    if (!asset) return null;
+    const isVideo = asset.type === 'video' && kinds.includes('video');
+    media = isVideo ? checkVideo(asset) : await preparePhoto(asset, longestSide);
+  } catch (error) {
+    toast(error instanceof ApiError ? error.message : `That could not be opened as a ${kinds.join(' or ')}.`);
+  }
+  if (asset && asset.uri !== media?.uri) removeFile(asset.uri);
+  return media;
+}
+
+/** Asks where to get it from, and then does as `pickMedia`. Android's camera takes one kind at a time. */
+export async function chooseMedia({ title = 'Add a photo', kinds = ['photo'], ...options } = {}) {
+  const from = await showActions({
+    title,
+    actions: [
+      { label: 'Take a photo', icon: 'camera', value: { source: 'camera', kinds: ['photo'] } },
+      kinds.includes('video') && {
+        label: 'Record a video',
+        icon: 'videocam',
+        value: { source: 'camera', kinds: ['video'] },
+      },
+      { label: 'Choose from gallery', icon: 'images', value: { source: 'gallery', kinds } },
+    ].filter(Boolean),
+  });
+  return from ? pickMedia({ ...options, ...from }) : null;
+}
+
+/** Resolves to the URL to attach. `onProgress` hears a fraction from 0 to 1. The file is kept, for a retry. */
+export async function sendMedia(media, { signal, onProgress } = {}) {
+  const part = await formPart(media);
+  if (!part) throw refused('file_gone', `The ${media.kind} is no longer on this device. Add it again.`);
+  const body = new FormData();
+  body.append('file', part);
+  const onUploadProgress = ({ progress }) => onProgress?.(progress ?? 0);
+  return (await call(uploadMedia, { body, signal, onUploadProgress })).url;
+}
+
+export const discardMedia = ({ uri }) => removeFile(uri);
+
+export const sweepStrandedMedia = () => removeFilesOlderThan(Date.now() - STRANDED_AFTER);
+
+onSignOut(() => removeFilesOlderThan(Infinity));
