@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from './time.js';
+import { DAY, HOUR, MINUTE } from './time.js';
 
 const MB = 1024 * 1024;
 
@@ -22,6 +22,7 @@ export const FEED_RADIUS_M = 3000;
 export const SEARCH_RADIUS_M = 5000;
 export const TRENDING_COUNT = 20;
 export const NEARBY_COUNT = 50;
+export const SEARCH_COUNT = 50;
 export const MAP_MARKER_COUNT = 200;
 
 /** Sending and posting need a cell that the server was told about this recently. */
@@ -29,6 +30,9 @@ export const CELL_FRESH_FOR = 5 * MINUTE;
 export const SEND_QUEUE_FOR = 5 * MINUTE;
 export const SEND_BURST = 5;
 export const SENDS_PER_SECOND = 1;
+
+export const CITY_RADIUS_M = 15_000;
+export const CITY_MOVE_INTERVAL = 30 * DAY;
 
 export const PINNED_POSTS = 10;
 export const REPORTERS_TO_HIDE = 3;

@@ -16,3 +16,15 @@ export const trendScore = ({ checkins3h, checkins24h, posts24h }) =>
 /** Orders places that carry `distanceM`: the highest score first, and ties to the nearer place. */
 export const hottestFirst = (a, b) =>
   b.trendScore - a.trendScore || a.distanceM - b.distanceM || (a.id < b.id ? -1 : 1);
+
+const STEADY_WITHIN = 1.25;
+
+/**
+ * Holds the check-ins and posts of the last three hours (`lately`) against those of the three hours before (`earlier`).
+ * A place that lives on its older score alone is fading, and one with no score has nowhere to go.
+ */
+export function trendDirection({ trendScore: score, lately, earlier }) {
+  if (score === 0) return 'steady';
+  if (lately > earlier * STEADY_WITHIN) return 'rising';
+  return lately === 0 || earlier > lately * STEADY_WITHIN ? 'fading' : 'steady';
+}

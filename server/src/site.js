@@ -1,10 +1,15 @@
 import { createSessions } from './accounts/sessions.js';
 import { createUsers } from './accounts/users.js';
+import { createCheckins } from './checkins/checkins.js';
 import { joinCluster } from './cluster/join.js';
 import { openDatabase } from './database/open.js';
 import { createJobs } from './jobs.js';
+import { createLocation } from './location/location.js';
 import { createMediaLibrary } from './media/library.js';
 import { createUploads } from './media/uploads.js';
+import { createPlaces } from './places/places.js';
+import { createTrending } from './places/trending.js';
+import { createTrends } from './places/trends.js';
 import { createProgress } from './progress/progress.js';
 import { createVisibility } from './safety/visibility.js';
 import { ensureSecret } from './secrets.js';
@@ -27,6 +32,11 @@ export async function buildSite(given) {
   site.sessions = createSessions(site);
   site.visibility = createVisibility(site);
   site.media = createMediaLibrary(site);
+  site.location = await createLocation(site);
+  site.trending = createTrending(site);
+  site.trends = createTrends(site);
+  site.places = createPlaces(site);
+  site.checkins = createCheckins(site);
   site.progress = createProgress(site);
   site.uploads = createUploads(site);
 

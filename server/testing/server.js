@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cellAt } from '@hereabouts/core/cells';
 import { readConfig } from '../src/config.js';
+import { searchNames } from '../src/places/search-names.js';
 import { startServer } from '../src/server.js';
 import { createClient } from './client.js';
 import { createStorage } from './storage.js';
@@ -81,7 +82,16 @@ export async function startTestServer({
       const id = randomUUID();
       return harness.site.db
         .insertInto('places')
-        .values({ id, sourceId: `node/${id}`, name, category, lat, lon, cell: cellAt({ lat, lon }) })
+        .values({
+          id,
+          sourceId: `node/${id}`,
+          name,
+          searchNames: searchNames([name]),
+          category,
+          lat,
+          lon,
+          cell: cellAt({ lat, lon }),
+        })
         .returningAll()
         .executeTakeFirstOrThrow();
     },

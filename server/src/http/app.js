@@ -1,8 +1,11 @@
 import { MINUTE } from '@hereabouts/core/time';
 import Fastify, { LogController } from 'fastify';
+import { checkinRoutes } from '../checkins/routes.js';
 import { notFound } from '../errors.js';
+import { locationRoutes } from '../location/routes.js';
 import { mediaRoutes } from '../media/routes.js';
 import { operationsRoutes } from '../operations/routes.js';
+import { placeRoutes } from '../places/routes.js';
 import { progressRoutes } from '../progress/routes.js';
 import { sendFailure } from './failures.js';
 import { useEndpoints } from './routing.js';
@@ -22,6 +25,9 @@ const FEATURES = [
   // People
 
   // Places
+  checkinRoutes,
+  locationRoutes,
+  placeRoutes,
 
   // Chat
 

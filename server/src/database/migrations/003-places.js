@@ -15,9 +15,13 @@ export default [
     checkins24h integer not null default 0,
     posts24h integer not null default 0,
     trend_score integer not null default 0,
-    direction text not null default 'steady'
+    direction text not null default 'steady',
+    score_version integer not null default 0
   )`,
   `create index places_cell on places (cell)`,
+  `create index places_position on places using gist (point(lon, lat)) where not retired`,
+  `create index places_trending_position on places using gist (point(lon, lat)) where trend_score > 0`,
+  `create index places_trending_score on places (trend_score desc, id, lat, lon) where trend_score > 0`,
 
   `create table checkins (
     id text collate "C" primary key,
@@ -27,4 +31,7 @@ export default [
   )`,
   `create index checkins_place on checkins (place_id, created_at)`,
   `create index checkins_user on checkins (user_id, place_id, created_at)`,
+  `create index checkins_time on checkins (created_at, place_id)`,
+
+  `alter table users add column home_moved_at bigint`,
 ];

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { metresBetween } from '@hereabouts/core/distance';
+import { CHECK_IN_INTERVAL, CHECK_IN_RADIUS_M } from '@hereabouts/core/limits';
+import { Refusal, notFound, suspended, unauthorized } from '../errors.js';
+import { hourlyCheckins } from '../places/chart.js';
+
+// Rounded up, so that a refusal never reads "150 m".
+const tooFar = (metres) =>
+  new Refusal(422, 'too_far', `Get within ${CHECK_IN_RADIUS_M} m of the place to check in.`, {
+    distanceM: Math.ceil(metres),
+  });
+
+const tooSoon = (retryAt) =>
+  new Refusal(409, 'too_soon', 'You can check in at a place once every 4 hours.', {
+    retryAt: new Date(retryAt).toISOString(),
+  });
+
+export function createCheckins(site) {
+  const { db, clock, users, places, trends } = site;
+
+  /** When the user may next check in at the place, or null if they may now. */
+  async function nextAllowedAt(userId, placeId, from = db) {
+    const { latest } = await from
+      .selectFrom('checkins')
+      .select(({ fn }) => fn.max('createdAt').as('latest'))
+      .where('userId', '=', userId)
+      .where('placeId', '=', placeId)
+      .executeTakeFirst();
+    return latest !== null && latest + CHECK_IN_INTERVAL > clock.now() ? latest + CHECK_IN_INTERVAL : null;
+  }
+
+  /** The check-in, its points and the place's score are committed together. The position never gets this far. */
+  async function record(trx, userId, placeId) {
+    const user = await users.lock(trx, userId);
+    if (!user || user.status === 'deletionRequested') throw unauthorized();
+    if (user.status === 'suspended') throw suspended();
+    const retryAt = await nextAllowedAt(userId, placeId, trx);
+    if (retryAt) throw tooSoon(retryAt);
+
+    const at = clock.now();
+    await trx.insertInto('checkins').values({ id: randomUUID(), userId, placeId, createdAt: at }).execute();
+    const earned = await site.progress.recordCheckIn(trx, { user, placeId, at });
+    // Last, because everyone who checks in at this place queues for its row from here until the commit.
+    return { at, earned, changes: await trends.recount(trx, placeId) };
+  }
+
+  /** Nobody else's page shows a check-in, so there is nothing to hide first: a leaving user's go at once. */
+  async function erase(userId) {
+    const gone = await db.deleteFrom('checkins').where('userId', '=', userId).returning('placeId').execute();
+    await trends.refresh([...new Set(gone.map(({ placeId }) => placeId))]);
+  }
+  site.content.checkin = { withdrawAuthor: erase, eraseAuthor: erase };
+
+  return {
+    nextAllowedAt,
+
+    async checkIn(user, { placeId, lat, lon }) {
+      const found = await places.get(placeId);
+      if (!found || found.retired) throw notFound('That place');
+      const metres = metresBetween({ lat, lon }, found);
+      // Negated, so that a position that is not a number is refused too.
+      if (!(metres <= CHECK_IN_RADIUS_M)) throw tooFar(metres);
+
+      const { at, earned, changes } = await db.transaction().execute((trx) => record(trx, user.id, placeId));
+      await Promise.all([trends.announce(changes), earned.announce()]);
+
+      const place = changes.length ? { ...found, ...changes[0] } : await places.get(placeId);
+      return {
+        pointsAwarded: earned.pointsAwarded,
+        badges: earned.badges,
+        place: { ...place, nextCheckInAt: at + CHECK_IN_INTERVAL, hourlyCheckins: await hourlyCheckins(db, place, at) },
+      };
+    },
+  };
+}

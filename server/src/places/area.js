@@ -1,0 +1,40 @@
+import { cellBounds } from '@hereabouts/core/cells';
+import { EARTH_RADIUS_M, radians } from '@hereabouts/core/distance';
+import { MAP_MARKER_COUNT } from '@hereabouts/core/limits';
+import { sql } from 'kysely';
+import { invalid } from '../errors.js';
+import { anyBox, inBox } from './geography.js';
+import { TRENDS, listedPlaces } from './listed.js';
+
+const KM2 = 1e6;
+/** Up to this size a view shows quiet places too: a phone's screen that spans a town centre. */
+const SMALL_VIEW = 150 * KM2;
+/** Beyond this size it is quicker to go down the scores than to gather all that trends in the view. */
+const WIDE_VIEW = 10_000 * KM2;
+const MOST_PLACES = 500;
+
+/** A view that crosses 180° has its western corner at the greater longitude. */
+function viewBetween(southWest, northEast) {
+  const { south, west } = cellBounds(southWest);
+  const { north, east } = cellBounds(northEast);
+  if (north <= south) throw invalid('southWest must not lie north of northEast.');
+  return { south, west, north, east: east > west ? east : east + 360 };
+}
+
+const sizeOf = ({ south, west, north, east }) =>
+  EARTH_RADIUS_M ** 2 * radians(east - west) * (Math.sin(radians(north)) - Math.sin(radians(south)));
+
+const between = ({ south, west, north, east }) =>
+  sql`(lat between ${south} and ${north} and lon between ${west} and ${east})`;
+
+/** The 200 hottest places of any view, and then quiet ones up to 500 in all if the view is small. */
+export async function findInView(db, { southWest, northEast, category }) {
+  const view = viewBetween(southWest, northEast);
+  const size = sizeOf(view);
+  // Ids are random, so the quiet places that make the cut are spread over the view and stay the same as it pans.
+  const inView = listedPlaces(db, category)
+    .where(anyBox(view, size > WIDE_VIEW ? between : inBox))
+    .orderBy('trendScore', 'desc')
+    .orderBy('id');
+  return (size > SMALL_VIEW ? inView.where(TRENDS).limit(MAP_MARKER_COUNT) : inView.limit(MOST_PLACES)).execute();
+}

@@ -1,0 +1,27 @@
+// Letters that people read as accented or joined, but that Unicode does not take apart.
+const LETTERS = { æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ŧ: 't', ŋ: 'n', ə: 'e', ς: 'σ' };
+const SPECIAL_LETTER = new RegExp(`[${Object.keys(LETTERS).join('')}]`, 'g');
+const APOSTROPHES = /['`´‘’‛′ʹʻʼʽʾʿ׳＇]/g;
+// Accents and vowel points, invisible formatting, and the stroke that stretches an Arabic word.
+const MARKS = /[\p{Mn}\p{Me}\p{Cf}\u0640]/gu;
+const WORD_BREAKS = /[\s\p{Cc}\p{Pd}.,"“”„«»()]+/gu;
+const KATAKANA = /[ァ-ヶ]/g;
+const KATAKANA_TO_HIRAGANA = -0x60;
+
+/** The form in which names and searches are compared. It never holds a line break. */
+export const fold = (text) =>
+  text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    // The way through capitals turns ẞ and ß into ss, and a dotless ı into i.
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(MARKS, '')
+    .replace(SPECIAL_LETTER, (letter) => LETTERS[letter])
+    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
+    .replace(WORD_BREAKS, ' ')
+    .trim();
+
+/** The value of `places.search_names` for a place's names: each one folded, with a line break on either side. */
+export const searchNames = (names) => `\n${[...new Set(names.map(fold))].filter(Boolean).join('\n')}\n`;
