@@ -47,3 +47,8 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));
 jest.mock('expo-image-manipulator', () => require('./fakeImageManipulator'));
+
+// The native map's parts become plain elements that keep their props. Skia is slow to load, so maps go without their
+// markers unless a test calls `loadRealSkia`.
+jest.mock('react-native-maps', () => require('./fakeNativeMap'));
+jest.mock('../components/map/drawing/loadPainter', () => ({ loadPainter: jest.fn(() => new Promise(() => {})) }));

@@ -1,0 +1,24 @@
+import { makeStyles } from '../../hooks/useTheme';
+import Text from '../Text';
+
+/** Places come from OpenStreetMap on every platform. It sits on the right, because Google's logo takes the left. */
+export default function MapCredit({ style }) {
+  const styles = useStyles();
+  return (
+    <Text variant="caption" tone="faint" maxFontSizeMultiplier={1.2} style={[styles.credit, style]}>
+      © OpenStreetMap contributors
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  credit: {
+    alignSelf: 'flex-end',
+    paddingHorizontal: 6,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.bar,
+    fontSize: 10,
+    fontWeight: '500',
+  },
+}));

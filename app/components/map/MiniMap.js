@@ -1,0 +1,22 @@
+import { cellCentre } from '@hereabouts/core/cells';
+import { useCallback } from 'react';
+import { usePosition, viewCell } from '../../stores/position';
+import { counted } from '../../utils/placeWords';
+import { ZOOM } from './scene/camera';
+import { visitsScene } from './scene/stills';
+import StillMap from './StillMap';
+
+/** The areas that the user has checked in at, from `cells` as `GET /me/visits` gives them. With none, their own town. */
+export default function MiniMap({ cells, style }) {
+  const emptyAround = usePosition((state) => (cells.length === 0 ? viewCell(state) : null));
+  const compose = useCallback(
+    (frame) => {
+      if (cells.length > 0) return visitsScene(cells, frame);
+      return emptyAround && { camera: { ...cellCentre(emptyAround), zoom: ZOOM.city }, pins: [] };
+    },
+    [cells, emptyAround],
+  );
+  const places = cells.reduce((sum, cell) => sum + cell.places, 0);
+  const label = `Map of your check-ins: ${counted(places, 'place')} in ${counted(cells.length, 'area')}`;
+  return <StillMap label={label} compose={compose} style={style} />;
+}

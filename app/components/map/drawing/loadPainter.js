@@ -1,0 +1,1 @@
+export { createPainter as loadPainter } from './painter';

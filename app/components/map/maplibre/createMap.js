@@ -1,0 +1,103 @@
+import { WEB_APP_PATH } from '@hereabouts/core/product';
+import { Map as LibreMap, addProtocol, setWorkerUrl } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { ZOOM, wrapLon } from '../scene/camera';
+import { keyedSet } from './keyedSet';
+import { createClearings, createRing } from './layers';
+import { createPin, createPulse } from './markers';
+import { TILE_SOURCE, repaint, streetStyle } from './style';
+import { TILE_PROTOCOL, loadTile } from './tiles';
+
+const FLIGHT_MS = 700;
+const SHEET_MS = 250;
+// A tap waits this long, in case it is the first half of a double tap to zoom.
+const DOUBLE_TAP_MS = 260;
+
+setWorkerUrl(`${WEB_APP_PATH}/maplibre-gl-worker.mjs`);
+addProtocol(TILE_PROTOCOL, loadTile);
+
+const toLibre = ({ lat, lon, zoom }) => ({ center: [lon, lat], zoom });
+const fromLibre = ({ lat, lng }) => ({ lat, lon: wrapLon(lng) });
+
+function openMap(container, { target, padding, theme, interactive }) {
+  const map = new LibreMap({
+    container,
+    interactive,
+    style: streetStyle(theme.map),
+    ...toLibre(target),
+    minZoom: ZOOM.least,
+    maxZoom: ZOOM.full,
+    maxPitch: 0,
+    dragRotate: false,
+    attributionControl: false,
+  });
+  map.setPadding(padding);
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  return map;
+}
+
+/** Puts a MapLibre map in a DOM node. `update` takes the surface's props each time that they may have changed. */
+export function createMap(container, firstProps) {
+  const map = openMap(container, firstProps);
+  let props = firstProps;
+  let ground;
+  let tapTimer;
+  let flying = false;
+
+  const showPins = keyedSet((pin) =>
+    createPin(map, pin, { animated: props.animated, onPress: (key) => props.onPinPress(key) }),
+  );
+  const showPulses = keyedSet((pulse) => createPulse(map, pulse, props.theme.map.busy[0]));
+
+  // Layers can only be changed once the style has loaded.
+  function drawGround() {
+    if (ground.theme !== props.theme) repaint(map, props.theme.map);
+    ground.theme = props.theme;
+    ground.showRings(props.rings);
+    ground.clearUnder(props.pins);
+  }
+
+  map.once('style.load', () => {
+    const showRings = keyedSet((ring) => createRing(map, ring));
+    ground = { theme: firstProps.theme, showRings, clearUnder: createClearings(map) };
+    drawGround();
+  });
+  map.on('moveend', () => {
+    flying = false;
+    props.onRest({ ...fromLibre(map.getCenter()), zoom: map.getZoom() });
+  });
+  map.on('click', ({ lngLat }) => {
+    clearTimeout(tapTimer);
+    tapTimer = setTimeout(() => props.onTap(fromLibre(lngLat)), DOUBLE_TAP_MS);
+  });
+  map.on('zoomstart', () => clearTimeout(tapTimer));
+
+  function moveCamera(before) {
+    const { target, padding, animated } = props;
+    const isRepadded = padding !== before.padding;
+    // A change of padding would cut a flight short, so the flight starts again.
+    if (target !== before.target || (isRepadded && flying)) {
+      map[animated ? 'flyTo' : 'jumpTo']({ ...toLibre(target), padding, duration: FLIGHT_MS });
+      flying = map.isMoving();
+    } else if (isRepadded) {
+      map.easeTo({ padding, duration: animated ? SHEET_MS : 0 });
+    }
+  }
+
+  return {
+    update(next) {
+      const before = props;
+      props = next;
+      moveCamera(before);
+      showPins(props.pins);
+      showPulses(props.pulses);
+      if (ground) drawGround();
+      if (ground && before.offline && !props.offline) map.refreshTiles(TILE_SOURCE);
+    },
+    remove() {
+      clearTimeout(tapTimer);
+      map.remove();
+    },
+  };
+}

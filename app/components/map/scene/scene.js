@@ -1,0 +1,147 @@
+import { MAP_MARKER_COUNT } from '@hereabouts/core/limits';
+import { hottestFirst } from '@hereabouts/core/trend';
+import { ZOOM, isFullZoom, isInFrame, pointsBetween, toScreen } from './camera';
+import { groupOf, groupSpots } from './groups';
+import { dotPin, groupPin, labelPin, mePin, roomPin } from './pins';
+import { ringsInView } from './rings';
+import { DOT_SIZE, LABEL_HEIGHT, ME_SIZE, ROOM_TAG } from './sizes';
+import { around, createSpace, disc } from './space';
+
+/** How far beyond the frame the scene reaches, so that a short pan reveals no bare map. */
+export const MARGIN = 90;
+
+const DOTS_FROM_ZOOM = 13.5;
+const QUIET_ICONS_FROM_ZOOM = ZOOM.street - 0.2;
+const DOT_ROOM = DOT_SIZE * 2.5;
+const AREA_PER_LEADER = 20_000;
+const LABEL_GAP = 3;
+const COMPASS = [0, 180, 90, 270, 45, 225, 135, 315];
+const THUMB_REACH = 22;
+
+/** The places in reach as spots, those inside the frame before those in its margin, each hottest first. */
+function spotsInView({ places, camera, frame, chosenId }) {
+  const urgency = (spot) => (spot.chosen ? 2 : Number(isInFrame(spot, frame)));
+  // Ties fall to the id, not to the distance, so that a pan does not reshuffle the quiet places.
+  const heat = ({ place }) => ({ id: place.id, trendScore: place.trendScore, distanceM: 0 });
+  return places
+    .map((place) => ({ place, chosen: place.id === chosenId, ...toScreen(camera, place) }))
+    .filter((spot) => isInFrame(spot, frame, MARGIN))
+    .sort((a, b) => urgency(b) - urgency(a) || hottestFirst(heat(a), heat(b)))
+    .map((spot, rank) => ({ ...spot, rank }));
+}
+
+function labelShapes({ x, y, width: size }, width) {
+  const gap = size / 2 + LABEL_GAP;
+  const box = { gap, width, height: LABEL_HEIGHT };
+  return [
+    { ...box, side: 'below', x, y: y + gap + LABEL_HEIGHT / 2 },
+    { ...box, side: 'right', x: x + gap + width / 2, y },
+    { ...box, side: 'left', x: x - gap - width / 2, y },
+    { ...box, side: 'above', x, y: y - gap - LABEL_HEIGHT / 2 },
+  ];
+}
+
+/** Each method adds one pin if there is room for it, so the order of the calls is the order of importance. */
+function createLayout({ camera, frame, labelWidth }) {
+  const space = createSpace();
+  const pins = [];
+  let markers = 0;
+  const isWhole = (shape) =>
+    isInFrame(shape, { width: frame.width - shape.width, height: frame.height - shape.height });
+  const add = (pin) => {
+    pins.push(pin);
+    return pin;
+  };
+
+  function claimMarker(shapes, mayOverlap) {
+    if (markers >= MAP_MARKER_COUNT) return undefined;
+    const shape = space.claim(shapes) ?? (mayOverlap ? space.take(shapes[0]) : undefined);
+    if (shape) markers += 1;
+    return shape;
+  }
+
+  return {
+    pins,
+    group(group) {
+      // A cluster stands for an area, so it may step aside. A place stays where it is.
+      const aside = group.spots.length > 1 ? around(group, group.size / 2, COMPASS) : [];
+      const shapes = [group, ...aside].map((point) => disc(point, group.size));
+      // At full zoom nobody can look closer, so nothing may be left out.
+      const shape = claimMarker(shapes, isFullZoom(camera));
+      return shape && add(groupPin(group, shape, camera));
+    },
+    dot(spot) {
+      const shape = claimMarker([disc(spot, spot.place.trendScore > 0 ? DOT_SIZE : DOT_ROOM)]);
+      if (shape) add(dotPin(spot.place, shape));
+    },
+    label(pin) {
+      const text = pin.places[0].name;
+      const shape = space.claim(labelShapes(pin.shape, labelWidth(text)).filter(isWhole));
+      if (shape) add(labelPin(pin, text, shape));
+    },
+    roomTag(ring) {
+      if (ring.radius < ROOM_TAG.width / 2) return;
+      const shapes = around(ring, ring.radius * 0.94, COMPASS).map((point) => ({ ...point, ...ROOM_TAG }));
+      const shape = space.claim(shapes.filter(isWhole));
+      if (shape) add(roomPin(ring, shape, camera));
+    },
+    me(position) {
+      const shape = disc(toScreen(camera, position), ME_SIZE);
+      // It only keeps labels away: standing at a place must not hide that place.
+      space.take({ ...shape, width: 1, height: 1 });
+      add(mePin(position, shape));
+    },
+  };
+}
+
+/**
+ * Decides all that a map shows, for both platforms: `{pins, rings}`.
+ * `labelWidth(text)` measures a name, `me` is the user's own position, and the place `chosenId` is always drawn.
+ */
+export function buildScene(input) {
+  const { camera, frame, me } = input;
+  const layout = createLayout(input);
+  const rings = ringsInView(input, MARGIN);
+  const spots = spotsInView(input);
+  const isProminent = ({ place, chosen }) => place.trendScore > 0 || chosen || isFullZoom(camera);
+  const prominent = spots.filter(isProminent);
+  const leaderCount = isFullZoom(camera) ? 0 : Math.ceil((frame.width * frame.height) / AREA_PER_LEADER);
+  const groups = groupSpots(prominent, prominent.slice(0, leaderCount), camera);
+
+  const crowdedOut = [];
+  const placeAll = (some) =>
+    some.flatMap((group) => {
+      const pin = layout.group(group);
+      if (!pin) crowdedOut.push(...group.spots);
+      return pin ?? [];
+    });
+
+  const leading = placeAll(groups.slice(0, leaderCount));
+  leading.forEach(layout.label);
+  const others = placeAll(groups.slice(leaderCount));
+  if (me) layout.me(me);
+  rings.forEach(layout.roomTag);
+  others.forEach(layout.label);
+
+  const quiet = camera.zoom >= DOTS_FROM_ZOOM ? spots.filter((spot) => !isProminent(spot)) : [];
+  if (camera.zoom >= QUIET_ICONS_FROM_ZOOM) {
+    placeAll(quiet.map((spot) => groupOf([spot]))).forEach(layout.label);
+  } else {
+    crowdedOut.push(...quiet);
+  }
+  crowdedOut.forEach(layout.dot);
+
+  return { pins: layout.pins, rings };
+}
+
+const nearest = (items, distanceTo) => [...items].sort((a, b) => distanceTo(a) - distanceTo(b))[0];
+
+/** What a tap on the bare map meant: a pin within a thumb's reach, else the ring that it fell in, else nothing. */
+export function tapTarget({ pins, rings }, camera, position) {
+  const point = toScreen(camera, position);
+  const toPin = (pin) => pointsBetween(point, pin.shape);
+  const toRing = (ring) => pointsBetween(point, ring);
+  const inReach = pins.filter((pin) => (pin.places || pin.room) && toPin(pin) <= THUMB_REACH);
+  const entered = rings.filter((ring) => toRing(ring) <= ring.radius);
+  return nearest(inReach, toPin) ?? nearest(entered, toRing);
+}

@@ -1,0 +1,17 @@
+// Diameters in points. A marker takes the next size each time its score doubles, so a few cached pictures serve all.
+const PLACE_SIZES = [26, 26, 30, 34, 38, 44, 50, 56];
+const CLUSTER_SIZES = [30, 30, 30, 32, 34, 38, 42, 48, 54, 60];
+const BUSY_SCORE = 8;
+
+const QUIET_SIZE = 22;
+export const CHOSEN_SIZE = 44;
+export const DOT_SIZE = 8;
+export const ME_SIZE = 18;
+export const LABEL_HEIGHT = 16;
+export const ROOM_TAG = { width: 52, height: 26 };
+
+const byDoubling = (sizes, score) => sizes[Math.min(sizes.length - 1, Math.floor(Math.log2(score)))];
+
+export const placeSize = (score) => (score > 0 ? byDoubling(PLACE_SIZES, score) : QUIET_SIZE);
+export const clusterSize = (score) => byDoubling(CLUSTER_SIZES, Math.max(1, score));
+export const isBusy = (score) => score >= BUSY_SCORE;
