@@ -34,6 +34,7 @@ export const SENDS_PER_SECOND = 1;
 export const CITY_RADIUS_M = 15_000;
 export const CITY_MOVE_INTERVAL = 30 * DAY;
 
+export const PAGE_LENGTH = 20;
 export const PINNED_POSTS = 10;
 export const REPORTERS_TO_HIDE = 3;
 export const LEADERBOARD_COUNT = 50;

@@ -10,7 +10,9 @@ import { createUploads } from './media/uploads.js';
 import { createPlaces } from './places/places.js';
 import { createTrending } from './places/trending.js';
 import { createTrends } from './places/trends.js';
+import { createPosts } from './posts/posts.js';
 import { createProgress } from './progress/progress.js';
+import { createReviews } from './reviews/reviews.js';
 import { createVisibility } from './safety/visibility.js';
 import { ensureSecret } from './secrets.js';
 
@@ -39,6 +41,8 @@ export async function buildSite(given) {
   site.checkins = createCheckins(site);
   site.progress = createProgress(site);
   site.uploads = createUploads(site);
+  site.reviews = createReviews(site);
+  site.posts = createPosts(site);
 
   return site;
 }

@@ -24,7 +24,7 @@ export const Post = z.object({
 });
 
 const Page = z.object({ before: optionalParam(Id) });
-const Posts = z.object({ posts: z.array(Post), hasMore: z.boolean() });
+const Posts = z.object({ posts: z.array(Post), hasMore: z.boolean(), serverTime: Time });
 const Likes = Post.pick({ likeCount: true, liked: true });
 
 export const createPost = endpoint('POST /posts', {

@@ -13,7 +13,9 @@ export const Review = z.object({
   placeName: z.string(),
   stars: Stars,
   text: z.string(),
-  // Other people get the day at 00:00 UTC: the time would say when the author was there.
+  // Only its author is ever given a hidden review.
+  status: z.enum(['visible', 'hidden']),
+  // Other people get the date in the author's city, as 00:00 UTC: the time would say when the author was there.
   createdAt: Time,
   updatedAt: Time,
 });

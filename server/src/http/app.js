@@ -6,7 +6,9 @@ import { locationRoutes } from '../location/routes.js';
 import { mediaRoutes } from '../media/routes.js';
 import { operationsRoutes } from '../operations/routes.js';
 import { placeRoutes } from '../places/routes.js';
+import { postRoutes } from '../posts/routes.js';
 import { progressRoutes } from '../progress/routes.js';
+import { reviewRoutes } from '../reviews/routes.js';
 import { sendFailure } from './failures.js';
 import { useEndpoints } from './routing.js';
 import { readCertificate, secureTransport } from './transport.js';
@@ -32,6 +34,8 @@ const FEATURES = [
   // Chat
 
   // Posts
+  postRoutes,
+  reviewRoutes,
   progressRoutes,
 ];
 

@@ -1,0 +1,29 @@
+import { SECOND } from '@hereabouts/core/time';
+import {
+  createPost,
+  deletePost,
+  getFeed,
+  getMyPosts,
+  getPlacePosts,
+  likePost,
+  pinPost,
+  unlikePost,
+} from '@hereabouts/core/wire/posts';
+import { notFound } from '../errors.js';
+
+const POSTING = { name: 'posts', burst: 60, interval: 10 * SECOND };
+
+export function postRoutes(app, { posts, places, users }) {
+  app.serve(createPost, { limit: POSTING }, ({ user, body }) => posts.create(user, body));
+  app.serve(pinPost, ({ user, params, body }) => posts.setPinned(user, params.id, body.pinned));
+  app.serve(deletePost, ({ user, params }) => posts.remove(user, params.id));
+  app.serve(likePost, ({ user, params }) => posts.setLike(user, params.id, true));
+  app.serve(unlikePost, ({ user, params }) => posts.setLike(user, params.id, false));
+
+  app.serve(getFeed, ({ user, query }) => posts.feed(user, users.viewedCell(user, query.cell), query.before));
+  app.serve(getMyPosts, ({ user, query }) => posts.own(user, query.before));
+  app.serve(getPlacePosts, async ({ user, params, query }) => {
+    if (!(await places.get(params.id))) throw notFound('That place');
+    return posts.atPlace(user, params.id, query.before);
+  });
+}
