@@ -1,0 +1,27 @@
+// This runs before anything is installed, so it may import nothing but Node's own modules.
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { ROOT, npmCommand, run, stop } from './run.js';
+
+const readJson = (file) => JSON.parse(readFileSync(path.join(ROOT, file), 'utf8'));
+
+function isInstalled() {
+  // npm writes this record of the tree last, so an install that was cut short has none.
+  const record = 'node_modules/.package-lock.json';
+  if (!existsSync(path.join(ROOT, record))) return false;
+  const installed = readJson(record).packages;
+  return Object.entries(readJson('package-lock.json').packages)
+    .filter(([folder, { optional }]) => folder.includes('node_modules/') && !optional)
+    .every(([folder, { version }]) => folder in installed && installed[folder].version === version);
+}
+
+export function ensureInstalled() {
+  const least = readJson('package.json').engines.node.replace('>=', '');
+  if (process.versions.node.localeCompare(least, 'en', { numeric: true }) < 0) {
+    stop(`This needs Node ${least} or later, and you have ${process.versions.node}.`);
+  }
+  if (isInstalled()) return;
+  console.error('Installing packages…');
+  const installed = run(...npmCommand('ci', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error'));
+  if (!installed) stop('The packages could not be installed.');
+}

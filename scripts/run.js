@@ -1,0 +1,17 @@
+import { spawnSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+/** Runs a program from the project's root and says whether it succeeded. */
+export const run = (command, args, options = {}) =>
+  spawnSync(command, args, { cwd: ROOT, stdio: 'inherit', ...options }).status === 0;
+
+/** npm names its own script when it runs one of ours, which spares Windows a shell. */
+export const npmCommand = (...args) =>
+  process.env.npm_execpath ? [process.execPath, [process.env.npm_execpath, ...args]] : ['npm', args];
+
+export function stop(message) {
+  console.error(message);
+  process.exit(1);
+}
