@@ -3,6 +3,7 @@ import { createUsers } from './accounts/users.js';
 import { createCheckins } from './checkins/checkins.js';
 import { joinCluster } from './cluster/join.js';
 import { openDatabase } from './database/open.js';
+import { createImporter } from './importer/importer.js';
 import { createJobs } from './jobs.js';
 import { createLocation } from './location/location.js';
 import { createMediaLibrary } from './media/library.js';
@@ -15,6 +16,7 @@ import { createProgress } from './progress/progress.js';
 import { createReviews } from './reviews/reviews.js';
 import { createVisibility } from './safety/visibility.js';
 import { ensureSecret } from './secrets.js';
+import { createTiles } from './tiles/tiles.js';
 
 /**
  * Builds the site: the plumbing and each feature's logic, with nothing of HTTP. A feature is handed the site, and may
@@ -38,6 +40,8 @@ export async function buildSite(given) {
   site.trending = createTrending(site);
   site.trends = createTrends(site);
   site.places = createPlaces(site);
+  site.tiles = createTiles(site);
+  site.importer = createImporter(site);
   site.checkins = createCheckins(site);
   site.progress = createProgress(site);
   site.uploads = createUploads(site);

@@ -2,6 +2,7 @@ import { MINUTE } from '@hereabouts/core/time';
 import Fastify, { LogController } from 'fastify';
 import { checkinRoutes } from '../checkins/routes.js';
 import { notFound } from '../errors.js';
+import { importRoutes } from '../importer/routes.js';
 import { locationRoutes } from '../location/routes.js';
 import { mediaRoutes } from '../media/routes.js';
 import { operationsRoutes } from '../operations/routes.js';
@@ -9,6 +10,7 @@ import { placeRoutes } from '../places/routes.js';
 import { postRoutes } from '../posts/routes.js';
 import { progressRoutes } from '../progress/routes.js';
 import { reviewRoutes } from '../reviews/routes.js';
+import { tileRoutes } from '../tiles/routes.js';
 import { sendFailure } from './failures.js';
 import { useEndpoints } from './routing.js';
 import { readCertificate, secureTransport } from './transport.js';
@@ -28,8 +30,10 @@ const FEATURES = [
 
   // Places
   checkinRoutes,
+  importRoutes,
   locationRoutes,
   placeRoutes,
+  tileRoutes,
 
   // Chat
 

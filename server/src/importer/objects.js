@@ -1,0 +1,100 @@
+import { stat } from 'node:fs/promises';
+import { detectFormat } from './formats/detect.js';
+import { listOf, objectFromFeature, tagsFrom } from './geojson.js';
+import { createNodeIndex } from './node-index.js';
+import { addPath, emptyOutline, pointAt } from './outline.js';
+
+const pointOf = (position) => pointAt(position?.lon, position?.lat);
+
+/** Where Overpass says that an object is, when it was asked for `center` or `bb` in place of the shape. */
+const centreOf = ({ center, bounds }) =>
+  pointOf(center) ??
+  (bounds ? pointAt((bounds.minlon + bounds.maxlon) / 2, (bounds.minlat + bounds.maxlat) / 2) : null);
+
+/** An editor's new objects have negative ids, which change from one save to the next. */
+const sourceIdOf = ({ type, id }) => (/^[1-9]\d{0,15}$/.test(id) ? `${type}/${id}` : null);
+
+/**
+ * Reads a map file of any format, and calls `onObject({sourceId, tags, outline})` for each tagged object that
+ * `isWanted(tags)`. Gives the format's name and how many objects the file holds.
+ *
+ * The file is read twice, nodes and relations first and then ways, so that its order does not matter and only the
+ * nodes' positions have to be held.
+ */
+export async function readObjects(path, { isWanted, onObject, onProgress }) {
+  const { format, read } = await detectFormat(path);
+  const { size } = await stat(path);
+  const nodes = createNodeIndex();
+  const relations = [];
+  const memberWays = new Map();
+  const counts = { node: 0, way: 0, relation: 0, Feature: 0 };
+
+  function wantedTags(element) {
+    // Only JSON can hold tags that are not text.
+    const tags = element.tags && format === 'JSON' ? tagsFrom(element.tags) : element.tags;
+    return tags && isWanted(tags) ? tags : null;
+  }
+
+  function pathOf({ geometry, nodes: ids }) {
+    const given = listOf(geometry).map(pointOf);
+    return given.some(Boolean) ? given : listOf(ids).map((id) => nodes.get(Number(id)));
+  }
+
+  function takeNode(node) {
+    const point = pointOf(node);
+    if (point) nodes.add(Number(node.id), point[0], point[1]);
+    const tags = wantedTags(node);
+    if (tags) onObject({ sourceId: sourceIdOf(node), tags, outline: { ...emptyOutline(), point } });
+  }
+
+  function holdRelation(relation) {
+    const tags = wantedTags(relation);
+    if (!tags) return;
+    const members = listOf(relation.members).filter(Boolean);
+    relations.push({ sourceId: sourceIdOf(relation), tags, members, centre: centreOf(relation) });
+    for (const { type, ref } of members) if (type === 'way') memberWays.set(Number(ref), []);
+  }
+
+  function firstPass(element) {
+    if (Object.hasOwn(counts, element.type)) counts[element.type]++;
+    if (element.type === 'node') takeNode(element);
+    else if (element.type === 'relation') holdRelation(element);
+    else if (element.type === 'Feature') {
+      const object = objectFromFeature(element);
+      if (isWanted(object.tags)) onObject(object);
+    }
+  }
+
+  function secondPass(way) {
+    if (way.type !== 'way') return;
+    const tags = wantedTags(way);
+    const isMember = memberWays.has(Number(way.id));
+    if (!tags && !isMember) return;
+    const points = pathOf(way);
+    if (isMember && points.length) memberWays.set(Number(way.id), points);
+    if (!tags) return;
+    const outline = { ...emptyOutline(), point: centreOf(way) };
+    addPath(outline, points);
+    onObject({ sourceId: sourceIdOf(way), tags, outline });
+  }
+
+  function takeRelation({ sourceId, tags, members, centre }) {
+    const outline = { ...emptyOutline(), point: centre };
+    for (const member of members) {
+      const ref = Number(member.ref);
+      if (member.type === 'way') addPath(outline, member.geometry ? pathOf(member) : memberWays.get(ref), member.role);
+      if (member.type === 'node') outline.point ??= pointOf(member) ?? nodes.get(ref);
+    }
+    onObject({ sourceId, tags, outline });
+  }
+
+  const pass = (stage, onElement) => read(path, { onElement, onBytes: (bytes) => onProgress(stage, bytes / size) });
+  await pass('reading', firstPass);
+  if (counts.way) await pass('shaping', secondPass);
+  relations.forEach(takeRelation);
+
+  return {
+    format: format !== 'JSON' ? format : counts.Feature ? 'GeoJSON' : 'Overpass JSON',
+    objects: counts.node + counts.way + counts.relation + counts.Feature,
+  };
+}
