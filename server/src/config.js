@@ -13,6 +13,8 @@ export function isLoopback(host) {
   return bare === 'localhost' || (isIP(bare) > 0 && loopback.check(bare, `ipv${isIP(bare)}`));
 }
 
+export const isPrivateInTransit = ({ protocol, hostname }) => protocol === 'https:' || isLoopback(hostname);
+
 const url = (protocol, example) => z.url({ protocol, error: `must be a URL such as ${example}` });
 const file = z.string().transform((name) => path.resolve(name));
 const whole = (least, most) => {
@@ -47,6 +49,9 @@ const Settings = z.object({
     .optional(),
   REDIS_URL: url(/^rediss?$/, 'redis://host:6379').optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example').optional(),
+  MAIL_FROM: z.string().includes('@', 'must be an address such as hello@hereabouts.example').optional(),
+  PUSH_WEBHOOK_URL: url(/^https?$/, 'https://push.example/hereabouts').optional(),
+  PUSH_WEBHOOK_SECRET: secret.optional(),
   GEOIP_DB: file.optional(),
   TERMS_URL: url(/^https?$/, 'https://hereabouts.example/terms').optional(),
   PRIVACY_URL: url(/^https?$/, 'https://hereabouts.example/privacy').optional(),
@@ -68,6 +73,12 @@ function* conflicts(settings) {
     yield 'Plain HTTP is for loopback only. Set TLS_CERT and TLS_KEY, or name your TLS proxy in TRUST_PROXY.';
   }
   if (!address && !isLoopback(HOST)) yield 'Set PUBLIC_URL to the HTTPS address that people use.';
+  if (settings.PUSH_WEBHOOK_URL && !isPrivateInTransit(new URL(settings.PUSH_WEBHOOK_URL))) {
+    yield 'PUSH_WEBHOOK_URL must be HTTPS unless it is on loopback.';
+  }
+  if (!settings.PUSH_WEBHOOK_URL !== !settings.PUSH_WEBHOOK_SECRET) {
+    yield 'PUSH_WEBHOOK_URL and PUSH_WEBHOOK_SECRET must be set together.';
+  }
   if (REDIS_URL && !DATABASE_URL) yield 'REDIS_URL needs DATABASE_URL: servers cannot share the embedded database.';
   if (REDIS_URL && !(settings.AUTH_SECRET && settings.STAFF_SECRET)) {
     yield 'Servers that share REDIS_URL must all be given the same AUTH_SECRET and STAFF_SECRET.';
@@ -85,6 +96,8 @@ export function readConfig(env) {
   return {
     ...settings,
     MEDIA_DIR: settings.MEDIA_DIR ?? path.join(settings.DATA_DIR, 'media'),
+    // Their names hold the provider's, so social login checks them itself.
+    oidcSettings: Object.fromEntries(Object.entries(given).filter(([name]) => name.startsWith('OIDC_'))),
     localMode: isLoopback(HOST) && (!PUBLIC_URL || isLoopback(new URL(PUBLIC_URL).hostname)) && !TRUST_PROXY,
   };
 }

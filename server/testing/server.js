@@ -71,7 +71,7 @@ export async function startTestServer({
       await harness.site.db.insertInto('users').values(user).execute();
       const session = await harness.site.sessions.begin(id);
       const token = () => harness.site.sessions.accessToken(session);
-      const person = { ...client(token), id, handle, session, token };
+      const person = { ...client(token), id, handle, session, token, refreshToken: session.refreshToken };
       person.moveTo = (point) => harness.site.users.update(id, { cell: cellAt(point), cellAt: clock.now() });
       if (position) await person.moveTo(position);
       return person;

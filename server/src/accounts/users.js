@@ -1,6 +1,6 @@
 import { CELL_FRESH_FOR } from '@hereabouts/core/limits';
 import { createCache } from '../cluster/cache.js';
-import { locationRequired } from '../errors.js';
+import { locationRequired, notFound } from '../errors.js';
 
 export function createUsers({ db, bus, clock }) {
   const cache = createCache(bus, 'users', 50_000);
@@ -20,6 +20,19 @@ export function createUsers({ db, bus, clock }) {
     async update(id, fields) {
       await db.updateTable('users').set(fields).where('id', '=', id).execute();
       await cache.drop(id);
+    },
+
+    /** Call after committing a change of status: open sockets learn of it before this resolves. */
+    async statusChanged(userId, status) {
+      await cache.drop(userId);
+      await bus.enforce('user-status', { userId, status });
+    },
+
+    /** The row of somebody whom others can come across: they have a profile and are not leaving. Otherwise a 404. */
+    async member(id) {
+      const user = await cache.get(id, load);
+      if (!user?.handle || user.status === 'deletionRequested') throw notFound('That person');
+      return user;
     },
 
     /** The cell that the user stands in, for sending and posting. */

@@ -23,7 +23,46 @@ export default [
   `create table sessions (
     id text collate "C" primary key,
     user_id text collate "C" not null references users on delete cascade,
-    created_at bigint not null
+    created_at bigint not null,
+    refresh_hash text not null,
+    expires_at bigint not null
   )`,
   `create index sessions_user on sessions (user_id)`,
+  `create index sessions_expiry on sessions (expires_at)`,
+
+  // Who a social login provider says that a user is.
+  `create table identities (
+    subject text collate "C" primary key,
+    user_id text collate "C" not null references users on delete cascade
+  )`,
+  `create index identities_user on identities (user_id)`,
+
+  // Keyed hashes of the identities of suspended people who deleted their account.
+  `create table suspended_identities (hash text collate "C" primary key)`,
+
+  `create table deletions (
+    user_id text collate "C" primary key references users on delete cascade,
+    erase_at bigint not null,
+    withdrawn boolean not null default false
+  )`,
+
+  // A visit is one stay on the sign-in page, during which several codes may be sent.
+  `create table email_codes (
+    id text collate "C" primary key,
+    visit text collate "C" not null,
+    address_hash text collate "C" not null,
+    code_hash text not null,
+    tries integer not null default 0,
+    sent_at bigint not null
+  )`,
+  `create index email_codes_address on email_codes (address_hash)`,
+
+  `create table auth_codes (
+    hash text collate "C" primary key,
+    user_id text collate "C" not null references users on delete cascade,
+    challenge text not null,
+    redirect_uri text not null,
+    expires_at bigint not null
+  )`,
+  `create index auth_codes_user on auth_codes (user_id)`,
 ];

@@ -1,0 +1,76 @@
+import { APP_NAME } from '@hereabouts/core/product';
+import { CODE_MINUTES } from './email-codes.js';
+import { markup } from './markup.js';
+
+const form = (action, ticket, content) => markup`<form method="post" action="${action}" novalidate>
+<input type="hidden" name="ticket" value="${ticket}">
+${content}
+</form>`;
+
+const problemLine = (problem) => problem && markup`<p class="problem" id="problem" role="alert">${problem}</p>`;
+
+const field = (name, label, attributes, problem) => markup`<label for="${name}">${label}</label>
+<input id="${name}" name="${name}" ${attributes} required autofocus${problem && markup` aria-invalid="true" aria-describedby="problem"`}>
+${problemLine(problem)}`;
+
+function legalLinks({ TERMS_URL, PRIVACY_URL }) {
+  const link = (url, name) => url && markup`<a href="${url}" target="_blank" rel="noreferrer">${name}</a>`;
+  const links = [link(TERMS_URL, 'terms of use'), link(PRIVACY_URL, 'privacy policy')].filter(Boolean);
+  return links.length > 0 && markup`By continuing you accept the ${links[0]}${links[1] && markup` and the ${links[1]}`}.`;
+}
+
+function introduction({ deleting, byEmail }) {
+  if (deleting) return `First show that the ${APP_NAME} account is yours. Nothing is deleted until you confirm.`;
+  return `New here or coming back, there is no password to remember.${byEmail ? ' We email you a code.' : ''}`;
+}
+
+/** `problem` is about the address, and `notice` about anything else. */
+export function startPage({ config, ticket, deleting, byEmail, providers, typed, problem, notice }) {
+  const address = markup`type="email" value="${typed}" autocomplete="email" autocapitalize="none" spellcheck="false"`;
+  const emailForm = form(
+    '/auth/email',
+    ticket,
+    markup`${field('email', 'Email', address, problem)}<button class="primary" type="submit">Send code</button>`,
+  );
+  const socialLinks = providers.map(
+    ({ id, label }) => markup`<a class="button" href="/auth/social/${id}?ticket=${ticket}">Continue with ${label}</a>`,
+  );
+  return {
+    title: deleting ? 'Delete your account' : 'Sign in',
+    content: markup`<p>${introduction({ deleting, byEmail })}</p>
+${problemLine(notice)}
+${byEmail && emailForm}
+${byEmail && providers.length > 0 && markup`<p class="or">or</p>`}
+${socialLinks}`,
+    footer: !deleting && legalLinks(config),
+  };
+}
+
+export function codePage({ ticket, startTicket, email, printed, resent, problem }) {
+  const digits = markup`type="text" inputmode="numeric" autocomplete="one-time-code"`;
+  const code = resent ? 'a new code' : 'a six-digit code';
+  const where = printed ? `This server sends no mail. It printed ${code} in its terminal for` : `We sent ${code} to`;
+  return {
+    title: printed ? 'Check the terminal' : 'Check your email',
+    content: markup`<p>${where} <strong>${email}</strong>. It works for ${CODE_MINUTES} minutes.</p>
+${form('/auth/code', ticket, markup`${field('code', 'Code', digits, problem)}<button class="primary" type="submit">Continue</button>`)}
+<div class="others">
+${form('/auth/resend', ticket, markup`<button class="quiet">Send a new code</button>`)}
+<a class="button quiet" href="/auth/start?ticket=${startTicket}">Use another address</a>
+</div>`,
+  };
+}
+
+export const confirmDeletionPage = ({ ticket, handle }) => ({
+  title: handle ? `Delete @${handle}?` : 'Delete your account?',
+  content: markup`<p>This cannot be undone.</p>
+<ul>
+<li>You are signed out on every device.</li>
+<li>Your profile, messages, posts and reviews are hidden at once.</li>
+<li>They are erased within 7 days, with your photos, videos, check-ins and badges.</li>
+</ul>
+${form('/account/delete', ticket, markup`<button class="danger" type="submit">Delete my account</button>`)}
+<p>To keep your account, close this page.</p>`,
+});
+
+export const noticePage = (title, text) => ({ title, content: markup`<p>${text}</p>` });
