@@ -33,7 +33,7 @@ export const reports = {
   summary: 'List what has open reports, the most reported first',
   async run({ staff }) {
     let offset = 0;
-    for (let more = true; more; ) {
+    for (let more = true; more;) {
       const { targets, hasMore } = await staff.call(getReported, { query: { offset } });
       for (const target of targets) console.log(describe(target));
       offset += targets.length;

@@ -55,7 +55,11 @@ export function connectAsStaff(config) {
     url.search = new URLSearchParams(query);
     const headers = { authorization: `Bearer ${secret}` };
     if (body) headers['content-type'] = body instanceof Readable ? 'application/octet-stream' : 'application/json';
-    const response = await send(url, { method, headers, ...(config.TLS_CERT && pinnedTo(readCertificate(config))) }, body);
+    const response = await send(
+      url,
+      { method, headers, ...(config.TLS_CERT && pinnedTo(readCertificate(config))) },
+      body,
+    );
 
     const { statusCode } = response;
     if (statusCode < 300) return response;

@@ -10,7 +10,9 @@ export const tokenError = (error, message) => new Refusal(400, error, message, {
 
 /** The OAuth code flow with PKCE: one-time codes, and their exchange for tokens. */
 export function createGrants({ db, clock, jobs, users, sessions }) {
-  jobs.every('purge-auth-codes', HOUR, () => db.deleteFrom('authCodes').where('expiresAt', '<=', clock.now()).execute());
+  jobs.every('purge-auth-codes', HOUR, () =>
+    db.deleteFrom('authCodes').where('expiresAt', '<=', clock.now()).execute(),
+  );
 
   async function redeem({ code, code_verifier: verifier, redirect_uri: redirectUri }) {
     // Deleting it is what makes a code single-use, even when two requests race.

@@ -9,7 +9,7 @@ export function createAccounts(site) {
   /** The user's row as `GET /me` shows it. */
   function describe(user) {
     if (!user.handle) throw notFound('Your profile');
-    return { ...user, streakDays: site.progress?.currentStreak(user) ?? 0 };
+    return { ...user, streakDays: site.progress.currentStreak(user) };
   }
 
   async function write(trx, userId, { handle, bio, avatarUrl }, home) {
@@ -26,12 +26,13 @@ export function createAccounts(site) {
       .set({ handle: handle ?? user.handle, bio: bio === '' ? null : bio, avatarUrl, ...guessed })
       .where('id', '=', userId)
       .execute();
-    if (guessed) await site.progress?.cityChanged(trx, userId);
+    return guessed && site.progress.cityChanged(trx, userId);
   }
 
   async function save(userId, fields, home) {
     try {
-      await db.transaction().execute((trx) => write(trx, userId, fields, home));
+      const moved = await db.transaction().execute((trx) => write(trx, userId, fields, home));
+      await moved?.announce();
     } catch (error) {
       // The index decides, so of two people racing for a handle exactly one gets it.
       throw isUniqueViolation(error) ? handleTaken() : error;
@@ -46,7 +47,7 @@ export function createAccounts(site) {
     /** Sets up a profile. A repeat, as after a lost reply, changes the one that is there. */
     async createProfile(user, profile, ip) {
       if (user.handle && user.status === 'suspended') throw suspended();
-      return save(user.id, profile, ip && (await site.location?.homeFromIp(ip)));
+      return save(user.id, profile, ip && (await site.location.homeFromIp(ip)));
     },
 
     updateProfile: (user, fields) => save(user.id, fields),

@@ -1,5 +1,7 @@
 import { MINUTE } from '@hereabouts/core/time';
 import Fastify, { LogController } from 'fastify';
+import { accountRoutes } from '../accounts/routes.js';
+import { signInRoutes } from '../accounts/sign-in/routes.js';
 import { checkinRoutes } from '../checkins/routes.js';
 import { notFound } from '../errors.js';
 import { importRoutes } from '../importer/routes.js';
@@ -10,6 +12,7 @@ import { placeRoutes } from '../places/routes.js';
 import { postRoutes } from '../posts/routes.js';
 import { progressRoutes } from '../progress/routes.js';
 import { reviewRoutes } from '../reviews/routes.js';
+import { safetyRoutes } from '../safety/routes.js';
 import { tileRoutes } from '../tiles/routes.js';
 import { sendFailure } from './failures.js';
 import { useEndpoints } from './routing.js';
@@ -27,6 +30,9 @@ const FEATURES = [
   webAppRoutes,
 
   // People
+  accountRoutes,
+  signInRoutes,
+  safetyRoutes,
 
   // Places
   checkinRoutes,

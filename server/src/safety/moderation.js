@@ -45,7 +45,9 @@ export function createModeration(site) {
       .selectFrom('users')
       .select(['id', 'handle', 'status', 'bio', 'avatarUrl', 'createdAt'])
       .select(sql`(select count(*) from reports where author_id = users.id and state = 'open')`.as('openReports'))
-      .select(sql`(select count(*) from reports where author_id = users.id and state = 'actioned')`.as('upheldReports'));
+      .select(
+        sql`(select count(*) from reports where author_id = users.id and state = 'actioned')`.as('upheldReports'),
+      );
 
   async function person(handle) {
     const found = await people()
@@ -77,7 +79,8 @@ export function createModeration(site) {
     person,
     suspend: (handle) => setStanding(handle, 'suspended'),
     unsuspend: (handle) => setStanding(handle, 'active'),
-    suspended: () => people().where('status', '=', 'suspended').where('handle', 'is not', null).orderBy('handle').execute(),
+    suspended: () =>
+      people().where('status', '=', 'suspended').where('handle', 'is not', null).orderBy('handle').execute(),
 
     /** Reports gathered by their target: the most reported first, and then those that have waited longest. */
     async queue({ state = 'open', offset = 0 }) {
@@ -97,7 +100,11 @@ export function createModeration(site) {
         .execute();
       const targets = rows
         .slice(0, PAGE)
-        .map(async ({ id, handle, status, ...row }) => ({ ...row, author: { id, handle, status }, content: await look(row) }));
+        .map(async ({ id, handle, status, ...row }) => ({
+          ...row,
+          author: { id, handle, status },
+          content: await look(row),
+        }));
       return { targets: await Promise.all(targets), hasMore: rows.length > PAGE };
     },
 

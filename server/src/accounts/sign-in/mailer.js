@@ -19,7 +19,12 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }) {
       greetingTimeout: PATIENCE,
       socketTimeout: PATIENCE,
     },
-    { from: MAIL_FROM ?? { name: APP_NAME, address: `no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}` } },
+    {
+      from: MAIL_FROM ?? {
+        name: APP_NAME,
+        address: `no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}`,
+      },
+    },
   );
   // As an object, the recipient is one address and is never parsed as a list.
   return { send: ({ to, subject, text }) => transport.sendMail({ to: { name: '', address: to }, subject, text }) };

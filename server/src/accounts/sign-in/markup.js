@@ -28,7 +28,8 @@ const POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-const PIN = 'M12 1a8.5 8.5 0 0 0-8.5 8.5C3.5 15.5 12 23 12 23s8.5-7.5 8.5-13.5A8.5 8.5 0 0 0 12 1zm0 5.5a3 3 0 1 1 0 6 3 3 0 0 1 0-6z';
+const PIN =
+  'M12 1a8.5 8.5 0 0 0-8.5 8.5C3.5 15.5 12 23 12 23s8.5-7.5 8.5-13.5A8.5 8.5 0 0 0 12 1zm0 5.5a3 3 0 1 1 0 6 3 3 0 0 1 0-6z';
 
 export function sendPage(reply, { title, content, footer }) {
   const page = markup`<!doctype html>

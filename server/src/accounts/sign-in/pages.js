@@ -16,7 +16,9 @@ ${problemLine(problem)}`;
 function legalLinks({ TERMS_URL, PRIVACY_URL }) {
   const link = (url, name) => url && markup`<a href="${url}" target="_blank" rel="noreferrer">${name}</a>`;
   const links = [link(TERMS_URL, 'terms of use'), link(PRIVACY_URL, 'privacy policy')].filter(Boolean);
-  return links.length > 0 && markup`By continuing you accept the ${links[0]}${links[1] && markup` and the ${links[1]}`}.`;
+  return (
+    links.length > 0 && markup`By continuing you accept the ${links[0]}${links[1] && markup` and the ${links[1]}`}.`
+  );
 }
 
 function introduction({ deleting, byEmail }) {
