@@ -3,16 +3,23 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './components/frame/AppFrame';
+import CrashBoundary from './components/frame/CrashBoundary';
+import Starting from './components/frame/Starting';
 import { followMotionSetting } from './hooks/useReducedMotion';
 import AppNavigator from './navigation/AppNavigator';
+import { followConnectivity } from './services/connectivity';
 import { startMemberServices } from './services/memberServices';
 import { queryClient } from './services/queryClient';
+import { finishSignIn } from './services/signIn';
+import { signInBrowser } from './services/signInBrowser';
 import { startApp } from './services/startup';
 import { useSession } from './stores/session';
 
 export default function App() {
   const stage = useSession((session) => session.stage);
   useEffect(followMotionSetting, []);
+  useEffect(followConnectivity, []);
+  useEffect(() => signInBrowser.onReturn(finishSignIn), []);
   useEffect(() => void startApp(), []);
   useEffect(() => (stage === 'member' ? startMemberServices() : undefined), [stage]);
 
@@ -20,7 +27,9 @@ export default function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          <AppFrame>{stage !== 'starting' && <AppNavigator />}</AppFrame>
+          <AppFrame>
+            <CrashBoundary>{stage === 'starting' ? <Starting /> : <AppNavigator />}</CrashBoundary>
+          </AppFrame>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

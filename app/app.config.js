@@ -1,9 +1,113 @@
+const path = require('node:path');
+const { APP_NAME, APP_SCHEME, WEB_APP_PATH } = require('@hereabouts/core/product');
+const { themes } = require('./constants/theme');
+const { version } = require('./package.json');
+const firebaseFiles = require('./plugins/firebaseFiles');
+
+const VARIANTS = {
+  development: { name: `${APP_NAME} Dev`, suffix: '.dev' },
+  preview: { name: `${APP_NAME} Preview`, suffix: '.preview' },
+  production: { name: APP_NAME, suffix: '' },
+};
+
+const { env } = process;
+const variant = env.APP_VARIANT || 'development';
+const development = variant === 'development';
+if (!Object.hasOwn(VARIANTS, variant))
+  throw new Error(`APP_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}.`);
+if (!development && !env.SERVER_URL?.startsWith('https://')) {
+  throw new Error(`A ${variant} build needs SERVER_URL, the HTTPS address of your server.`);
+}
+const id = (env.APP_ID || 'app.hereabouts') + VARIANTS[variant].suffix;
+const build = Number(env.BUILD_NUMBER || 1);
+
+const android = (...names) => names.map((name) => `android.permission.${name}`);
+
+// The template and the libraries ask for these, and the app uses none of them.
+const UNUSED_PERMISSIONS = android(
+  'ACCESS_NOTIFICATION_POLICY',
+  'FOREGROUND_SERVICE_DATA_SYNC',
+  'READ_EXTERNAL_STORAGE',
+  // The system's camera app records the sound.
+  'RECORD_AUDIO',
+  'SCHEDULE_EXACT_ALARM',
+  'USE_FULL_SCREEN_INTENT',
+  ...(development ? [] : ['SYSTEM_ALERT_WINDOW']),
+);
+
+const LOCATION = {
+  locationWhenInUsePermission:
+    "Your location finds nearby places and your area's chat, and confirms check-ins. Nobody is shown where you are.",
+  locationAlwaysAndWhenInUsePermission: false,
+  locationAlwaysPermission: false,
+  motionUsagePermission: false,
+};
+
+const MEDIA = {
+  cameraPermission: 'The camera takes photos and videos for your posts, messages and profile.',
+  microphonePermission: 'The microphone records the sound of the videos you post.',
+  photosPermission: 'You choose photos and videos for your posts, messages and profile from your library.',
+};
+
+const splash = (theme) => ({ image: `./assets/splash-${theme}.png`, backgroundColor: themes[theme].colors.page });
+
+const BUILD_PROPERTIES = {
+  // Notifee's core comes inside its package, where Gradle does not look by itself.
+  android: {
+    extraMavenRepos: [path.join(path.dirname(require.resolve('@notifee/react-native/package.json')), 'android/libs')],
+  },
+  // Firebase needs these beside Google Maps.
+  ios: firebaseFiles.ios
+    ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics', 'react-native-maps'] }
+    : {},
+};
+
 module.exports = {
-  name: 'Hereabouts',
-  slug: 'hereabouts',
-  scheme: 'hereabouts',
+  name: VARIANTS[variant].name,
+  slug: APP_SCHEME,
+  scheme: APP_SCHEME,
+  version,
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  experiments: { baseUrl: '/app' },
-  extra: { serverUrl: process.env.SERVER_URL ?? 'http://localhost:4000' },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: id,
+    buildNumber: String(build),
+    googleServicesFile: firebaseFiles.ios,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: id,
+    versionCode: build,
+    googleServicesFile: firebaseFiles.android,
+    // A backup would keep chat messages past their 24 hours.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: themes.dark.gradients.hero[0],
+    },
+    permissions: android('CAMERA', 'POST_NOTIFICATIONS'),
+    blockedPermissions: UNUSED_PERMISSIONS,
+  },
+  web: { name: APP_NAME, lang: 'en-GB', output: 'single', favicon: './assets/icon.png' },
+  experiments: { baseUrl: WEB_APP_PATH },
+  extra: {
+    serverUrl: env.SERVER_URL || 'http://localhost:4000',
+    crashReports: { android: Boolean(firebaseFiles.android), ios: Boolean(firebaseFiles.ios) },
+  },
+  plugins: [
+    ['expo-build-properties', BUILD_PROPERTIES],
+    ['expo-dev-client', { addGeneratedScheme: development }],
+    ['expo-image-picker', MEDIA],
+    ['expo-location', LOCATION],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { ...splash('light'), imageWidth: 200, dark: splash('dark') }],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY },
+    ],
+    './plugins/withCrashlytics',
+    './plugins/withNotificationIcon',
+  ],
 };

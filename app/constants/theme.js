@@ -146,6 +146,7 @@ export const themes = {
       card: '0 4px 16px rgba(14,17,22,0.12)',
       floating: '0 12px 24px rgba(14,17,22,0.18)',
       glow: '0 4px 12px rgba(0,194,203,0.35)',
+      halo: '0 0 32px rgba(0,194,203,0.45)',
     },
   },
   dark: {
@@ -163,6 +164,7 @@ export const themes = {
       card: '0 6px 18px rgba(255,61,173,0.14)',
       floating: '0 12px 24px rgba(0,0,0,0.6)',
       glow: '0 4px 12px rgba(255,61,173,0.5)',
+      halo: '0 0 32px rgba(255,61,173,0.55)',
     },
   },
 };

@@ -8,14 +8,16 @@ import { useSession } from '../stores/session';
 import ChatRoomScreen from '../views/ChatRoomScreen';
 import CheckInScreen from '../views/CheckInScreen';
 import ComposeScreen from '../views/ComposeScreen';
+import EditProfileScreen from '../views/EditProfileScreen';
 import MapViewScreen from '../views/MapViewScreen';
 import PlaceDetailScreen from '../views/PlaceDetailScreen';
 import ProfileSetupScreen from '../views/ProfileSetupScreen';
 import ReviewEditorScreen from '../views/ReviewEditorScreen';
 import SettingsScreen from '../views/SettingsScreen';
 import WelcomeScreen from '../views/WelcomeScreen';
+import { guardScreen } from './guardScreen';
 import { linking } from './linking';
-import { navigationRef } from './navigationRef';
+import { navigationRef, openWaitingRoute } from './navigationRef';
 import Tabs from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
@@ -31,8 +33,14 @@ export default function AppNavigator() {
   );
 
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={documentTitle}>
-      <Navigator screenOptions={{ headerShown: false, animation }}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={openWaitingRoute}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+    >
+      <Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false, animation }}>
         {stage === 'guest' && <Screen name="Welcome" component={WelcomeScreen} />}
         {stage === 'setup' && <Screen name="ProfileSetup" component={ProfileSetupScreen} />}
         {stage === 'member' && (
@@ -45,6 +53,7 @@ export default function AppNavigator() {
             <Screen name="Compose" component={ComposeScreen} />
             <Screen name="ReviewEditor" component={ReviewEditorScreen} />
             <Screen name="Settings" component={SettingsScreen} />
+            <Screen name="EditProfile" component={EditProfileScreen} />
           </>
         )}
       </Navigator>

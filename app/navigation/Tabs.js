@@ -4,6 +4,7 @@ import ExploreScreen from '../views/ExploreScreen';
 import FeedScreen from '../views/FeedScreen';
 import LeaderboardScreen from '../views/LeaderboardScreen';
 import ProfileScreen from '../views/ProfileScreen';
+import { guardScreen } from './guardScreen';
 import TabBar from './TabBar';
 
 const { Navigator, Screen } = createBottomTabNavigator();
@@ -11,7 +12,12 @@ const drawTabBar = (props) => <TabBar {...props} />;
 
 export default function Tabs() {
   return (
-    <Navigator backBehavior="history" tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+    <Navigator
+      backBehavior="history"
+      tabBar={drawTabBar}
+      screenLayout={guardScreen}
+      screenOptions={{ headerShown: false }}
+    >
       <Screen name="Explore" component={ExploreScreen} options={{ icon: 'compass' }} />
       <Screen name="Chats" component={ChatsScreen} options={{ icon: 'chatbubbles' }} />
       <Screen name="Feed" component={FeedScreen} options={{ icon: 'images' }} />

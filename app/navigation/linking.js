@@ -22,6 +22,7 @@ export const linking = {
       ChatRoom: 'chats/:cell',
       Compose: 'compose',
       Settings: 'settings',
+      EditProfile: 'settings/profile',
     },
   },
 };

@@ -1,9 +1,17 @@
-import { createMe, deleteMe, getMe, signOut } from '@hereabouts/core/wire/accounts';
+import { SECOND } from '@hereabouts/core/time';
+import { createMe, deleteMe, getMe, signOut, updateMe } from '@hereabouts/core/wire/accounts';
+import { moveHomeCity } from '@hereabouts/core/wire/location';
+import { getSite } from '@hereabouts/core/wire/site';
 import { setUser, useSession } from '../stores/session';
-import { ApiError, call } from './api';
-import { restorePosition } from './position';
+import { useSite } from '../stores/site';
+import { call, unlessApiError } from './api';
+import { ensureCellReported, restorePosition } from './position';
 import { accountStorage, openAccountStorage } from './storage';
 import { endSession } from './tokens';
+
+const SIGN_OUT_PATIENCE = 4 * SECOND;
+
+export const refreshSite = async () => useSite.setState(await call(getSite));
 
 /** Fetches the user's own profile again: points, streak and standing. */
 export async function refreshUser() {
@@ -12,37 +20,45 @@ export async function refreshUser() {
   return user;
 }
 
+async function fetchProfile() {
+  const noProfileYet = (error) => (error.status === 404 ? null : Promise.reject(error));
+  const [user] = await Promise.all([call(getMe).catch(noProfileYet), refreshSite()]);
+  return user;
+}
+
 /** Takes a signed-in person to Profile setup or into the app. A saved profile lets them in without a network. */
 export async function enterAccount() {
   openAccountStorage();
+  const user = (await accountStorage.getItem('user')) ?? (await fetchProfile());
   await restorePosition();
-  try {
-    setUser((await accountStorage.getItem('user')) ?? (await call(getMe)));
-    useSession.setState({ stage: 'member', farewell: null });
-  } catch (error) {
-    if (error.status !== 404) throw error;
-    useSession.setState({ stage: 'setup', farewell: null });
-  }
+  if (user) setUser(user);
+  useSession.setState({ stage: user ? 'member' : 'setup', farewell: null, problem: null });
 }
 
-export async function createProfile(profile) {
-  setUser(await call(createMe, { body: profile }));
+export async function saveProfile(profile) {
+  setUser(await call(useSession.getState().user ? updateMe : createMe, { body: profile }));
 }
 
 export const finishSetup = () => useSession.setState({ stage: 'member' });
 
-/** Signs out here even when the server cannot be told. */
+export async function moveHomeHere() {
+  await ensureCellReported();
+  const user = await call(moveHomeCity);
+  setUser(user);
+  return user.homeCity;
+}
+
+/** Signs out of this device even when the server cannot be told. */
 export async function leaveAccount() {
-  try {
-    await call(signOut);
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-  } finally {
-    await endSession();
-  }
+  const impatience = new AbortController();
+  const timer = setTimeout(() => impatience.abort(), SIGN_OUT_PATIENCE);
+  await call(signOut, { signal: impatience.signal }).catch(unlessApiError);
+  clearTimeout(timer);
+  await endSession();
 }
 
 export async function deleteAccount() {
-  await call(deleteMe);
+  // The socket may bring the news first, and end the session before the reply arrives.
+  await call(deleteMe).catch((error) => (error.code === 'cancelled' ? null : Promise.reject(error)));
   await endSession('deleted');
 }

@@ -124,3 +124,8 @@ export async function call(endpoint, request = {}) {
   const renewed = await accessToken({ refresh: currentTokens()?.access === token });
   return decode(endpoint, await send(endpoint, request, renewed));
 }
+
+/** For `.catch` on work that nobody awaits: a failed call shows through the stores, but a bug still surfaces. */
+export function unlessApiError(error) {
+  if (!(error instanceof ApiError)) throw error;
+}

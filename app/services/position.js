@@ -1,15 +1,15 @@
 import { cellAt } from '@hereabouts/core/cells';
 import { MINUTE, SECOND } from '@hereabouts/core/time';
 import { getCity, reportPosition } from '@hereabouts/core/wire/location';
-import { confirm } from '../stores/dialogs';
 import { usePosition } from '../stores/position';
 import { canPretend, useSite } from '../stores/site';
 import { believe } from '../utils/cellBelief';
-import { ApiError, call } from './api';
+import { ApiError, call, unlessApiError } from './api';
 import { whileInForeground } from './foreground';
 import { sensor } from './locationSensor';
 import { now } from './serverClock';
 import { accountStorage, onSignOut } from './storage';
+import { adviseSettings } from './systemSettings';
 
 const FIX_TIMEOUT = 9 * SECOND;
 const FIX_FRESH_FOR = MINUTE;
@@ -29,10 +29,7 @@ const needsLocation = () => new ApiError({ code: 'location_required', message: '
 const noFix = () => new ApiError({ code: 'no_fix', message: "Your position hasn't come through. Try again." });
 
 // Work that nobody awaits shows its failure through the stores, and the next check tries again.
-const inBackground = (work) =>
-  work.catch((error) => {
-    if (!(error instanceof ApiError)) throw error;
-  });
+const inBackground = (work) => work.catch(unlessApiError);
 
 function show({ lat, lon, accuracy }, cell) {
   const { position, lastCell } = getState();
@@ -206,14 +203,7 @@ export async function requestLocation({ precise = false, quiet = false } = {}) {
   restart?.();
   const { permission, approximate, pretend } = getState();
   if (pretend || (permission === 'granted' && !(precise && approximate))) return true;
-  if (quiet) return false;
-
-  const agreed = await confirm({
-    title: permission === 'granted' ? 'Precise location is off' : 'Location is off',
-    message: sensor.settingsAdvice,
-    ...(sensor.openSettings ? { confirmLabel: 'Open settings', cancelLabel: 'Not now' } : { cancelLabel: null }),
-  });
-  if (agreed) await sensor.openSettings?.();
+  if (!quiet) await adviseSettings(permission === 'granted' ? 'Precise location is off' : 'Location is off', sensor);
   return false;
 }
 

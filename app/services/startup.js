@@ -1,18 +1,36 @@
-import { getSite } from '@hereabouts/core/wire/site';
+import { Image } from 'expo-image';
+import { useSession } from '../stores/session';
 import { useSettings } from '../stores/settings';
 import { useSite } from '../stores/site';
-import { enterAccount } from './account';
-import { call } from './api';
+import { enterAccount, refreshSite } from './account';
+import { serverUrl, unlessApiError } from './api';
 import { restoreClock } from './serverClock';
+import { finishSignIn } from './signIn';
+import { signInBrowser } from './signInBrowser';
+import { onSignOut } from './storage';
 import { endSession, loadTokens } from './tokens';
 
-/** Reads what the device remembers, and decides which screen comes first. */
-export async function startApp() {
-  const [tokens] = await Promise.all([
+onSignOut(() => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]));
+
+async function start() {
+  // Stops here, with the reason, if the server's address is not a safe one.
+  serverUrl('');
+  const [tokens, signInReturn] = await Promise.all([
     loadTokens(),
+    signInBrowser.launchReturn(),
     useSettings.persist.rehydrate(),
+    useSite.persist.rehydrate(),
     restoreClock(),
-    call(getSite).then(useSite.setState, console.warn),
   ]);
-  await (tokens ? enterAccount() : endSession());
+  refreshSite().catch(unlessApiError);
+  if (tokens) return enterAccount();
+  // This also clears whatever an interrupted sign-out left behind.
+  await endSession();
+  return finishSignIn(signInReturn);
+}
+
+/** Reads what the device remembers, and decides which screen comes first. It may be called again after a failure. */
+export async function startApp() {
+  useSession.setState({ problem: null });
+  await start().catch((problem) => useSession.setState({ problem }));
 }

@@ -5,7 +5,15 @@ import { accountStorage } from '../services/storage';
  * `stage` is starting, guest, setup (signed in, but not through Profile setup yet) or member. `suspended` makes the app
  * read-only. `farewell` tells a guest why they are one: `deleted` or `expired`.
  */
-export const useSession = create(() => ({ stage: 'starting', user: null, suspended: false, farewell: null }));
+export const useSession = create(() => ({
+  stage: 'starting',
+  user: null,
+  suspended: false,
+  farewell: null,
+  signingIn: false,
+  // The error that stopped the start, or the last sign-in.
+  problem: null,
+}));
 
 /** Takes a User from any reply, and keeps it for a start without a network. */
 export function setUser(user) {

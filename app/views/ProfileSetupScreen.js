@@ -1,1 +1,59 @@
-export { default } from '../components/Screen';
+import { useState } from 'react';
+import PermissionStep from '../components/account/PermissionStep';
+import ProfileForm from '../components/account/ProfileForm';
+import Button from '../components/Button';
+import Header from '../components/Header';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import { useProfileForm } from '../hooks/useProfileForm';
+import { finishSetup, leaveAccount } from '../services/account';
+import { requestLocation } from '../services/position';
+import { pushService } from '../services/push/pushService';
+import { usePosition } from '../stores/position';
+
+export default function ProfileSetupScreen() {
+  const form = useProfileForm();
+  // The demo has already placed its visitor.
+  const [located, setLocated] = useState(() => usePosition.getState().pretend !== null);
+
+  if (form.saved && !located) {
+    return (
+      <PermissionStep
+        key="location"
+        emoji="📍"
+        satellites={['🍸', '💬', '🌳', '🍽️']}
+        title="See what's around you"
+        message="Your location finds nearby places and your area's chat, only while the app is open. We keep just the rough area, about 1 km across, and nobody is shown where you are."
+        action="Allow location"
+        ask={() => requestLocation({ quiet: true })}
+        onDone={() => setLocated(true)}
+      />
+    );
+  }
+
+  if (form.saved) {
+    return (
+      <PermissionStep
+        key="notifications"
+        emoji="🔔"
+        satellites={['💬', '🏆', '🔥']}
+        title="Know when it's happening"
+        message="Hear when your area's chat wakes up, a place nearby takes off or you earn a badge. Choose which in Settings."
+        action="Allow notifications"
+        ask={pushService.requestPermission}
+        onDone={finishSetup}
+      />
+    );
+  }
+
+  return (
+    <Screen sky>
+      <Header title="Set up your profile" subtitle="This is how people nearby will know you." />
+      <ScrollBody>
+        <ProfileForm form={form} action="Create profile">
+          <Button compact kind="plain" title="Use another account" onPress={leaveAccount} />
+        </ProfileForm>
+      </ScrollBody>
+    </Screen>
+  );
+}

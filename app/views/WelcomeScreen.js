@@ -1,1 +1,62 @@
-export { default } from '../components/Screen';
+import { APP_NAME } from '@hereabouts/core/product';
+import { StatusBar } from 'expo-status-bar';
+import LegalLinks from '../components/account/LegalLinks';
+import Pitch from '../components/account/Pitch';
+import Slide from '../components/account/Slide';
+import Stage from '../components/account/Stage';
+import Button from '../components/Button';
+import Text from '../components/Text';
+import { FixedTheme } from '../hooks/useTheme';
+import { signIn } from '../services/signIn';
+import { useSession } from '../stores/session';
+
+function DeletionRequested() {
+  return (
+    <Stage actions={<Button title="Done" onPress={() => useSession.setState({ farewell: null })} />}>
+      <Slide
+        emoji="👋"
+        title="Deletion requested"
+        message="You are signed out on every device and everything you shared is hidden. It will be erased within 7 days."
+      />
+    </Stage>
+  );
+}
+
+function Invitation() {
+  const { farewell, problem, signingIn } = useSession();
+  const notice =
+    problem?.message ?? (farewell === 'expired' ? 'You were signed out. Sign in again to carry on.' : null);
+  return (
+    <Stage
+      actions={
+        <>
+          {notice && (
+            <Text role="alert" variant="label" tone="danger" centred>
+              {notice}
+            </Text>
+          )}
+          <Button title="Continue" busy={signingIn} onPress={signIn} />
+          <Text variant="caption" tone="faint" centred>
+            Sign in or create an account. No password needed.
+          </Text>
+          <LegalLinks />
+        </>
+      }
+    >
+      <Text variant="header" tone="accentText" centred>
+        {APP_NAME}
+      </Text>
+      <Pitch />
+    </Stage>
+  );
+}
+
+export default function WelcomeScreen() {
+  const deleted = useSession((session) => session.farewell === 'deleted');
+  return (
+    <FixedTheme value="dark">
+      <StatusBar style="light" />
+      {deleted ? <DeletionRequested /> : <Invitation />}
+    </FixedTheme>
+  );
+}

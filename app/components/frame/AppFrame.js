@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { useSystemChrome } from '../../hooks/useSystemChrome';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import Banners from './Banners';
 import Dialogs from './Dialogs';
@@ -9,6 +10,7 @@ import Toast from './Toast';
 export default function AppFrame({ children }) {
   const styles = useStyles();
   const { dark } = useTheme();
+  useSystemChrome();
   return (
     // Android draws edge to edge, so its window no longer shrinks for the keyboard and needs padding as iOS does.
     <KeyboardAvoidingView behavior="padding" style={styles.window}>

@@ -1,0 +1,20 @@
+import { Linking } from 'react-native';
+import { makeStyles } from '../hooks/useTheme';
+import Tappable from './Tappable';
+import Text from './Text';
+
+/** Opens a page outside the app. */
+export default function Link({ title, url }) {
+  const styles = useStyles();
+  return (
+    <Tappable role="link" label={title} onPress={() => Linking.openURL(url)} style={styles.link}>
+      <Text variant="label" tone="accentText">
+        {title}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ size }) => ({
+  link: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+}));

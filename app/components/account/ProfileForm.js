@@ -1,0 +1,46 @@
+import { BIO_LENGTH } from '@hereabouts/core/limits';
+import { useTheme } from '../../hooks/useTheme';
+import Button from '../Button';
+import Card from '../Card';
+import Text from '../Text';
+import TextField from '../TextField';
+import AvatarPicker from './AvatarPicker';
+
+/** Draws a `useProfileForm`. `action` names its button, and `children` go beneath that. */
+export default function ProfileForm({ form: { values, errors, busy, change, submit }, action, children }) {
+  const { space } = useTheme();
+  return (
+    <Card style={{ gap: space.lg }}>
+      <AvatarPicker {...values} disabled={busy} onChange={change} />
+      <TextField
+        label="Handle"
+        hint="3 to 20 letters, digits or underscores."
+        error={errors.handle}
+        value={values.handle}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardType="ascii-capable"
+        returnKeyType="done"
+        onChangeText={(handle) => change({ handle })}
+        onSubmitEditing={submit}
+      />
+      <TextField
+        multiline
+        label="Bio (optional)"
+        placeholder="A line about you and your part of town"
+        limit={BIO_LENGTH}
+        error={errors.bio}
+        value={values.bio}
+        onChangeText={(bio) => change({ bio })}
+      />
+      {errors.form && (
+        <Text role="alert" variant="label" tone="danger" centred>
+          {errors.form}
+        </Text>
+      )}
+      <Button title={errors.form ? 'Retry' : action} busy={busy} onPress={submit} />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import { moveHomeHere } from '../../services/account';
+import { requestLocation } from '../../services/position';
+import { confirm, toast } from '../../stores/dialogs';
+import { usePosition } from '../../stores/position';
+import { useSession } from '../../stores/session';
+import Avatar from '../Avatar';
+import Button from '../Button';
+import SettingsRow from './SettingsRow';
+import SettingsSection from './SettingsSection';
+
+const explain = ({ code, details, message }) =>
+  code === 'too_soon' ? `You can move again on ${dayjs(details.retryAt).format('D MMMM')}.` : message;
+
+export default function ProfileSettings() {
+  const navigation = useNavigation();
+  const { user, suspended } = useSession();
+  const moving = useMutation({
+    mutationFn: moveHomeHere,
+    onSuccess: (city) => toast(`Your home city is ${city}.`),
+    onError: (error) => toast(explain(error)),
+  });
+
+  async function move() {
+    if (usePosition.getState().permission !== 'granted' && !(await requestLocation())) return;
+    const agreed = await confirm({
+      title: 'Make this city your home?',
+      message: 'You will join the leaderboard of the city you are in now. You can move once in 30 days.',
+      confirmLabel: 'Move here',
+    });
+    if (agreed) moving.mutate();
+  }
+
+  // For a moment after signing out, the screen is still drawn.
+  if (!user) return null;
+  return (
+    <SettingsSection title="Profile">
+      <SettingsRow
+        picture={<Avatar handle={user.handle} url={user.avatarUrl} size={44} />}
+        title={`@${user.handle}`}
+        hint="Photo, handle and bio"
+      >
+        <Button
+          compact
+          kind="secondary"
+          title="Edit"
+          label="Edit profile"
+          disabled={suspended}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </SettingsRow>
+      <SettingsRow title={user.homeCity || 'No home city yet'} hint="Home city, for your leaderboard and streak">
+        <Button compact kind="secondary" title="Move" label="Move home city" busy={moving.isPending} onPress={move} />
+      </SettingsRow>
+    </SettingsSection>
+  );
+}
