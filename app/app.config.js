@@ -91,7 +91,8 @@ module.exports = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { name: APP_NAME, lang: 'en-GB', output: 'single', favicon: './assets/icon.png' },
-  experiments: { baseUrl: WEB_APP_PATH },
+  // On a phone a base path would change the names of the bundled assets.
+  experiments: env.WEB_BUILD ? { baseUrl: WEB_APP_PATH } : {},
   extra: {
     serverUrl: env.SERVER_URL || 'http://localhost:4000',
     crashReports: { android: Boolean(firebaseFiles.android), ios: Boolean(firebaseFiles.ios) },

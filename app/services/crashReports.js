@@ -7,7 +7,7 @@ let record = null;
 /** Turns Crashlytics on, in a build that was given this platform's Firebase file. */
 export function startCrashReports() {
   if (!Constants.expoConfig.extra.crashReports?.[Platform.OS]) return;
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- other builds leave its native half out
+  // Loaded only now, since other builds leave its native half out.
   const { getCrashlytics, recordError } = require('@react-native-firebase/crashlytics');
   const crashlytics = getCrashlytics();
   record = (error) => recordError(crashlytics, withoutWords(error));

@@ -2,9 +2,11 @@ import { runChat } from './chatClient';
 import { stayLive } from './live';
 import { keepPlaces } from './places';
 import { trackPosition } from './position';
+import { startNotifications } from './push/notifications';
+import { followStanding } from './standing';
 
 // Each starts something that runs while a member is signed in, and returns the function that stops it.
-const SERVICES = [keepPlaces, trackPosition, stayLive, runChat];
+const SERVICES = [keepPlaces, trackPosition, stayLive, runChat, followStanding, startNotifications];
 
 export function startMemberServices() {
   const stops = SERVICES.map((start) => start());
