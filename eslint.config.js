@@ -33,8 +33,12 @@ export default [
   {
     files: ['{core,server,e2e,bench,scripts}/**', 'app/*.config.js', 'app/{scripts,plugins}/**'],
     languageOptions: { globals: globals.node },
-    // Outside the app, `use` is a Playwright fixture or a middleware call, never a hook.
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    // Outside the app, `use` is a Playwright fixture or a middleware call, and no bundler inlines the environment.
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'expo/no-env-var-destructuring': 'off',
+      'expo/no-dynamic-env-var': 'off',
+    },
   },
   { files: ['{bench,scripts}/**', 'server/bin/**', '*/scripts/**'], rules: { 'no-console': 'off' } },
   {

@@ -9,6 +9,7 @@ import { createCheckins } from './checkins/checkins.js';
 import { joinCluster } from './cluster/join.js';
 import { openDatabase } from './database/open.js';
 import { createImporter } from './importer/importer.js';
+import { scheduleVacuum } from './database/upkeep.js';
 import { createJobs } from './jobs.js';
 import { createLocation } from './location/location.js';
 import { createMediaLibrary } from './media/library.js';
@@ -39,6 +40,7 @@ export async function buildSite(given) {
   site.secrets = { auth: ensureSecret(config, 'AUTH_SECRET'), staff: ensureSecret(config, 'STAFF_SECRET') };
   Object.assign(site, await joinCluster(site));
   site.jobs = createJobs(site);
+  if (!config.DATABASE_URL) scheduleVacuum(site);
 
   site.users = createUsers(site);
   site.sessions = createSessions(site);

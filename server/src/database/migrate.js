@@ -18,9 +18,12 @@ async function getMigrations() {
   return migrations;
 }
 
+export const migrationNames = async () => Object.keys(await getMigrations()).sort();
+
 /** Kysely takes a lock and one transaction for the lot, so servers that start together migrate once. */
-export async function migrate(db) {
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+export async function migrate(db, { upTo, inTransaction = false } = {}) {
+  const migrator = new Migrator({ db, provider: { getMigrations }, disableTransactions: inTransaction });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (/previously executed migration/.test(error?.message)) {
     throw new OperatorError('This database was written by a newer release. Upgrade the server.');
   }

@@ -7,6 +7,7 @@ import { notFound } from '../errors.js';
 import { importRoutes } from '../importer/routes.js';
 import { locationRoutes } from '../location/routes.js';
 import { mediaRoutes } from '../media/routes.js';
+import { useMetrics } from '../operations/metrics.js';
 import { operationsRoutes } from '../operations/routes.js';
 import { placeRoutes } from '../places/routes.js';
 import { postRoutes } from '../posts/routes.js';
@@ -69,6 +70,7 @@ export async function buildApp(site) {
   app.setNotFoundHandler((request, reply) => sendFailure(notFound('That route'), request, reply));
   secureTransport(app, config);
   useEndpoints(app, site);
+  useMetrics(app, site);
   for (const routes of FEATURES) app.register(async (scope) => routes(scope, site));
   await app.ready();
   return app;

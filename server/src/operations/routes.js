@@ -1,6 +1,7 @@
 import { getHealth, getSite } from '@hereabouts/core/wire/site';
 import { sql } from 'kysely';
 import { Refusal } from '../errors.js';
+import { createBackup } from './backup.js';
 
 export function operationsRoutes(app, site) {
   const { db, bus, config } = site;
@@ -16,4 +17,9 @@ export function operationsRoutes(app, site) {
     termsUrl: config.TERMS_URL ?? null,
     privacyUrl: config.PRIVACY_URL ?? null,
   }));
+
+  const schema = { summary: 'A backup of the whole site but its chat, as a gzipped tar' };
+  app.get('/staff/backup', { schema, exposeHeadRoute: false, config: { access: 'staff' } }, (request, reply) =>
+    reply.type('application/gzip').send(createBackup(site)),
+  );
 }

@@ -1,0 +1,83 @@
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { createGzip } from 'node:zlib';
+import { sql } from 'kysely';
+import tar from 'tar-stream';
+import { listTables, quoted } from './tables.js';
+
+// A backup is a gzipped tar: `manifest.json`, `tables/NAME/PAGE.json` (lists of rows, parents first), `media/FILE`,
+// and last `end`.
+export const BACKUP_FORMAT = 1;
+
+const PAGE_ROWS = 2000;
+
+// Chat must be gone a day after it was sent, and a backup lives for weeks.
+const isChat = ({ name }) => /^(messages|chat_)/.test(name);
+const LASTING_MEDIA = sql`attached_to in ('avatar', 'post')`;
+
+/** Writes one consistent view of the tables into a folder, so that a slow download does not hold the database. */
+async function dumpTables(trx, folder) {
+  const pages = [];
+  for (const { name } of (await listTables(trx)).filter((table) => !isChat(table))) {
+    const kept = name === 'media' ? LASTING_MEDIA : sql`true`;
+    await sql`declare dump cursor for select to_json(t)::text as row from ${quoted(name)} t where ${kept}`.execute(trx);
+    for (;;) {
+      const { rows } = await sql`fetch ${sql.lit(PAGE_ROWS)} from dump`.execute(trx);
+      if (rows.length === 0) break;
+      const file = path.join(folder, String(pages.length));
+      await writeFile(file, `[${rows.map(({ row }) => row).join(',\n')}]`);
+      pages.push({ name: `tables/${name}/${pages.length}.json`, file });
+    }
+    await sql`close dump`.execute(trx);
+  }
+  return pages;
+}
+
+async function* backupEntries({ db, clock, config, secrets, media }, folder) {
+  const { pages, uploads, migration } = await db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (trx) => ({
+      migration: (await sql`select max(name) as name from kysely_migration`.execute(trx)).rows[0].name,
+      uploads: await trx.selectFrom('media').select('url').where(LASTING_MEDIA).execute(),
+      pages: await dumpTables(trx, folder),
+    }));
+
+  // Suspensions that outlast an account are keyed with the secret. One that the operator gave is theirs to keep.
+  const authSecret = config.AUTH_SECRET ? null : secrets.auth;
+  const createdAt = new Date(clock.now()).toISOString();
+  yield ['manifest.json', JSON.stringify({ format: BACKUP_FORMAT, migration, createdAt, authSecret })];
+  for (const { name, file } of pages) yield [name, await readFile(file)];
+  for (const { url } of uploads) {
+    try {
+      yield [url.slice(1), await readFile(media.fileOf(url))];
+    } catch (error) {
+      // Its post expired or was deleted while the backup was being made.
+      if (error.code !== 'ENOENT') throw error;
+    }
+  }
+  yield ['end', ''];
+}
+
+async function fill(archive, site) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'hereabouts-backup-'));
+  try {
+    for await (const [name, content] of backupEntries(site, folder)) {
+      await new Promise((resolve, reject) => {
+        archive.entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()));
+      });
+    }
+    archive.finalize();
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+/** A stream of the whole site but its chat. It ends in an error if the backup cannot be completed. */
+export function createBackup(site) {
+  const archive = tar.pack();
+  fill(archive, site).catch((error) => archive.destroy(error));
+  return Readable.from(archive).compose(createGzip());
+}

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+
+/** The site's tables, each after those that it refers to, with the columns that can be written. */
+export async function listTables(db) {
+  const { rows } = await sql`
+    select t.relname::text as name,
+      array(select attname::text from pg_attribute
+            where attrelid = t.oid and attnum > 0 and not attisdropped and attgenerated = '' order by attnum) as columns,
+      array(select p.relname::text from pg_constraint c join pg_class p on p.oid = c.confrelid
+            where c.conrelid = t.oid and c.contype = 'f' and p.oid <> t.oid) as parents
+    from pg_class t
+    where t.relnamespace = current_schema()::regnamespace and t.relkind in ('r', 'p') and not t.relispartition
+      and t.relname not like 'kysely%'
+    order by 1`.execute(db);
+
+  const ordered = new Set();
+  function visit(table) {
+    table.parents.forEach((parent) => visit(rows.find(({ name }) => name === parent)));
+    ordered.add(table);
+  }
+  rows.forEach(visit);
+  return [...ordered];
+}
+
+/** Names from the catalogue are used as they stand, without the camelCase plugin's rewriting. */
+export const quoted = (...names) => sql.raw(names.map((name) => `"${name}"`).join(', '));
