@@ -1,9 +1,7 @@
 // This runs before anything is installed, so it may import nothing but Node's own modules.
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT, npmCommand, run, stop } from './run.js';
-
-const readJson = (file) => JSON.parse(readFileSync(path.join(ROOT, file), 'utf8'));
+import { ROOT, npmCommand, readJson, run, stop } from './run.js';
 
 function isInstalled() {
   // npm writes this record of the tree last, so an install that was cut short has none.

@@ -40,7 +40,6 @@ export function useEndpoints(app, site) {
       config: { access, limit },
       schema: {
         summary,
-        security: access === 'public' ? [] : [{ [access === 'staff' ? 'staff' : 'user']: [] }],
         ...(params && { params }),
         ...(query && { querystring: query }),
         ...(body && { body }),
