@@ -58,6 +58,7 @@ const STEPS = {
   system: { run: () => nodeTests(['server/__tests__', 'e2e/protocol']), wants: ['PostgreSQL', 'Redis'] },
   app: { run: () => succeeds(npmCommand('test', '-w', 'app', '--', `--maxWorkers=${CORES}`)) },
   phones: { run: () => succeeds(npmCommand('run', 'export:native', '-w', 'app')) },
+  prebuild: { run: () => succeeds(npmCommand('run', 'test:prebuild', '-w', 'app')) },
   browser: { run: inChromium, needs: ['Chromium'] },
 };
 

@@ -13,7 +13,7 @@ const startServer = (options) => startTestServer({ now: Date.now(), running: tru
 const geolocation = ({ lat, lon, accuracy = 10 }) => ({ latitude: lat, longitude: lon, accuracy });
 
 async function signedInState(server, person) {
-  const tokens = { access: await person.token(), refresh: person.id, expiresAt: Date.now() + DAY };
+  const tokens = { access: await person.token(), refresh: person.session.refreshToken, expiresAt: Date.now() + DAY };
   return {
     cookies: [],
     origins: [{ origin: server.url, localStorage: [{ name: 'secret:tokens', value: JSON.stringify(tokens) }] }],
@@ -79,11 +79,6 @@ export const test = base.extend({
     await use(async ({ handle = `tester_${randomBytes(3).toString('hex')}`, person, ...options } = {}) => {
       const member = person ?? (await server.signUp(handle, options.at));
       const page = await openGuest({ storageState: await signedInState(server, member), ...options });
-      await page.route('**/auth/token', async (route) =>
-        route.fulfill({
-          json: { access_token: await member.token(), refresh_token: member.id, expires_in: 900, token_type: 'Bearer' },
-        }),
-      );
       return { ...member, page, walkTo: (point) => page.context().setGeolocation(geolocation(point)) };
     });
   },
