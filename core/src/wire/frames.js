@@ -31,7 +31,14 @@ export const ServerFrame = z.discriminatedUnion('type', [
   frame('account', { status: UserStatus }),
   frame('notification', Notification.shape),
   frame('pong', { serverTime: Time }),
-  frame('error', { code: z.string(), message: z.string(), clientId: z.string().optional() }),
+  // `clientId` names the send that was refused, and `id` the message that could not be deleted.
+  frame('error', {
+    code: z.string(),
+    message: z.string(),
+    clientId: z.string().optional(),
+    id: Id.optional(),
+    retryAfterMs: Count.optional(),
+  }),
 ]);
 
 export const CLOSE_CODES = {

@@ -9,7 +9,7 @@ const GUESTS = { name: 'guests', burst: 900, interval: SECOND / 20 };
 
 const digest = (text) => createHash('sha256').update(text).digest();
 
-function bearerToken({ headers }) {
+export function bearerToken({ headers }) {
   // A browser cannot set a header on a socket, so it offers the subprotocols `bearer` and the token.
   const [, token] =
     /^Bearer +(\S+)$/i.exec(headers.authorization ?? '') ??

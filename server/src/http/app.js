@@ -2,9 +2,11 @@ import { MINUTE } from '@hereabouts/core/time';
 import Fastify, { LogController } from 'fastify';
 import { accountRoutes } from '../accounts/routes.js';
 import { signInRoutes } from '../accounts/sign-in/routes.js';
+import { chatRoutes } from '../chat/routes.js';
 import { checkinRoutes } from '../checkins/routes.js';
 import { notFound } from '../errors.js';
 import { importRoutes } from '../importer/routes.js';
+import { liveRoutes } from '../live/routes.js';
 import { locationRoutes } from '../location/routes.js';
 import { mediaRoutes } from '../media/routes.js';
 import { useMetrics } from '../operations/metrics.js';
@@ -43,6 +45,8 @@ const FEATURES = [
   tileRoutes,
 
   // Chat
+  chatRoutes,
+  liveRoutes,
 
   // Posts
   postRoutes,

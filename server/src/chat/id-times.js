@@ -1,0 +1,11 @@
+// A message's id is a UUIDv7, whose first twelve hex digits are its `createdAt`.
+
+/** Sorts before the id of every message sent at `time` or later, and after all the others. */
+export function firstIdAt(time) {
+  const hex = time.toString(16).padStart(12, '0');
+  return `${hex.slice(0, 8)}-${hex.slice(8)}`;
+}
+
+/** When the message with this id was sent. NaN if no message could have it. */
+export const timeOfId = (id) =>
+  /^[\da-f]{8}-[\da-f]{4}-/.test(id) ? parseInt(id.slice(0, 8) + id.slice(9, 13), 16) : NaN;

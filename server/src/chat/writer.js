@@ -1,0 +1,81 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Refusal } from '../errors.js';
+import { insertMessages } from './queries.js';
+
+const MOST_IN_GROUP = 1000;
+const MOST_WAITING = 20_000;
+
+// PostgreSQL's classes for bad data, a broken constraint and a deadlock. After these, nothing was committed.
+const wasRolledBack = (error) => error instanceof Refusal || /^(22|23|40)\w{3}$/.test(error.code);
+
+/**
+ * Commits messages in groups, in the order given: whatever arrives during one commit shares the next, so the disk is
+ * flushed once for all of them. Only what has been committed is published, as `chat-messages`.
+ */
+export function createWriter({ db, bus, media }, partitions, onStored) {
+  const waiting = [];
+  let running = false;
+  let latest = Promise.resolve();
+
+  async function insert(messages) {
+    await partitions.prepare(messages);
+    const [{ imageUrl: url, senderId: ownerId, expiresAt }] = messages;
+    if (!url) return insertMessages(db, messages);
+    return db.transaction().execute(async (trx) => {
+      const repeats = await insertMessages(trx, messages);
+      if (repeats.size === 0) await media.attach(trx, { url, ownerId, to: 'message', expiresAt });
+      return repeats;
+    });
+  }
+
+  async function commit(group) {
+    const messages = group.map(({ message }) => message);
+    try {
+      const repeats = await insert(messages);
+      const stored = messages.filter(({ id }) => !repeats.has(id));
+      if (stored.length > 0) bus.publish('chat-messages', stored);
+      stored.forEach(onStored);
+      for (const { message, resolve } of group) resolve(!repeats.has(message.id));
+    } catch (error) {
+      if (!(error instanceof Refusal)) partitions.doubt();
+      if (!wasRolledBack(error)) {
+        // The commit may have gone through with its answer lost, so these rooms' clients must look for themselves.
+        bus.publish('chat-in-doubt', [...new Set(messages.map(({ chatId }) => chatId))]);
+      } else if (group.length > 1) {
+        // Halving finds the message at fault, and lets its neighbours through.
+        const half = group.length >> 1;
+        await commit(group.slice(0, half));
+        return commit(group.slice(half));
+      }
+      for (const { reject } of group) reject(error);
+    }
+  }
+
+  /** A message with an image goes alone, because claiming the upload takes a transaction and may be refused. */
+  function takeGroup() {
+    const firstImage = waiting.findIndex(({ message }) => message.imageUrl);
+    return waiting.splice(0, Math.min(MOST_IN_GROUP, firstImage < 0 ? Infinity : Math.max(firstImage, 1)));
+  }
+
+  async function run() {
+    running = true;
+    // Sockets that are ready in this turn of the event loop get to join the first group.
+    await nextTurn();
+    while (waiting.length > 0) await commit(takeGroup());
+    running = false;
+  }
+
+  return {
+    /** Resolves with true once the message is stored and published, or with false if it repeats an earlier send. */
+    write(message) {
+      if (waiting.length >= MOST_WAITING)
+        throw new Refusal(503, 'unavailable', 'The chat is busy. Try again in a moment.');
+      latest = new Promise((resolve, reject) => waiting.push({ message, resolve, reject }));
+      if (!running) run();
+      return latest;
+    },
+
+    /** Resolves once everything given so far has been stored or refused. */
+    settled: () => Promise.allSettled([latest]),
+  };
+}

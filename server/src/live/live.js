@@ -1,0 +1,104 @@
+import { SECOND } from '@hereabouts/core/time';
+import { CLOSE_CODES } from '@hereabouts/core/wire/frames';
+import { Refusal } from '../errors.js';
+import { frameBytes } from './framing.js';
+import { createHub } from './hub.js';
+import { Inbox, framePace } from './inbox.js';
+import { Link } from './link.js';
+import { feedRoomActivity, feedTrends } from './map-feed.js';
+import { createRequests } from './requests.js';
+import { feedRooms } from './room-feed.js';
+
+/** On each server. The app holds one for the map, and one for each room that is open or has a message waiting. */
+export const SOCKETS_A_USER = 20;
+const PULSE_EVERY = 30 * SECOND;
+const GOING_AWAY = 1001;
+
+/** The open sockets of this server, and everything that is sent to them. */
+export function createLive(site) {
+  const { bus, config, log, sessions, visibility } = site;
+  const hub = createHub();
+  const handle = createRequests(site, hub);
+  const pace = framePace(config);
+  let closing = false;
+
+  feedRooms(site, hub);
+  feedTrends(site, hub);
+  feedRoomActivity(site, hub);
+
+  function sendHere(userId, frame) {
+    let bytes;
+    for (const link of hub.linksOf(userId)) link.write((bytes ??= frameBytes(frame)));
+  }
+
+  bus.on('user-frame', ({ userId, frame }) => sendHere(userId, frame));
+  bus.on('gap', () => hub.links.forEach((link) => link.close(CLOSE_CODES.resync)));
+  bus.on('session-ended', ({ sessionId }) => {
+    for (const link of hub.links) if (link.sessionId === sessionId) link.close(CLOSE_CODES.signedOut);
+  });
+  bus.on('user-status', ({ userId, status }) => {
+    sendHere(userId, { type: 'account', status });
+    if (status === 'deletionRequested') hub.linksOf(userId).forEach((link) => link.close(CLOSE_CODES.signedOut));
+  });
+
+  // A handshake is not in the hub yet, so it would miss these. It checks again if any came while it waited.
+  let changes = 0;
+  for (const topic of ['gap', 'session-ended', 'user-status', 'blocks-changed']) bus.on(topic, () => changes++);
+
+  const pulse = setInterval(() => hub.links.forEach((link) => link.checkPulse()), PULSE_EVERY);
+  site.onClose(() => clearInterval(pulse));
+
+  // Apart from `admit`, so that its listeners keep nothing of the handshake alive.
+  function adopt(link, userId, blocked) {
+    const inbox = new Inbox(link, handle, pace);
+    hub.add(link, userId, blocked);
+    link.ws
+      .on('message', (data, isBinary) => {
+        link.heard();
+        inbox.push(data, isBinary);
+      })
+      .on('pong', () => link.heard())
+      // `ws` answers each ping, and those answers could pile up too.
+      .on('ping', () => link.dropIfBehind())
+      // `ws` has already begun to close the socket, with the code that fits.
+      .on('error', ({ code }) => log.debug({ code }, 'a client broke the socket protocol'))
+      .on('close', () => hub.remove(link));
+  }
+
+  return {
+    /** Lets a token's holder in, or throws. `upgrade(callback)` must finish the handshake at once, with `(ws, socket)`. */
+    async admit(token, cell, upgrade) {
+      let seen, user, sessionId, blocked;
+      do {
+        seen = changes;
+        ({ user, sessionId } = await sessions.authenticate(token));
+        blocked = await visibility.blockedWith(user.id);
+      } while (seen !== changes && bus.connected);
+      // A socket that could miss frames without knowing is worse than none: the app falls back on fetching.
+      if (closing || !bus.connected) throw new Refusal(503, 'unavailable', 'Live updates are off for a moment.');
+      if (hub.linksOf(user.id).length >= SOCKETS_A_USER) {
+        throw new Refusal(429, 'rate_limited', `An account may hold at most ${SOCKETS_A_USER} sockets.`);
+      }
+      upgrade((ws, socket) => adopt(new Link(ws, socket, { sessionId, cell }), user.id, blocked));
+    },
+
+    /** Reaches the user's sockets on every server. */
+    sendToUser: (userId, frame) => bus.publish('user-frame', { userId, frame }),
+
+    /** On this server. */
+    isInRoom: (userId, cell) => hub.linksOf(userId).some((link) => link.cell === cell),
+
+    /** On this server. */
+    socketCount: () => hub.links.size,
+
+    /** Stops reading, acknowledges what is being stored, and says goodbye to every client. */
+    async close() {
+      closing = true;
+      for (const link of hub.links) link.dismissed = true;
+      await site.chat.settled();
+      const closed = [...hub.links].map(({ ws }) => new Promise((resolve) => ws.once('close', resolve)));
+      for (const link of hub.links) link.close(GOING_AWAY);
+      await Promise.all(closed);
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { ClientId } from '@hereabouts/core/wire/common';
+import { ClientFrame } from '@hereabouts/core/wire/frames';
+import { Refusal, invalid, unauthorized } from '../errors.js';
+import { toRefusal } from '../http/failures.js';
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw invalid('Each frame must be one JSON object, sent as text.');
+  }
+}
+
+function check(given) {
+  const { data, error } = ClientFrame.safeParse(given);
+  if (!error) return data;
+  const [{ path, message }] = error.issues;
+  throw invalid(message.endsWith('.') ? message : `${path.join('.') || 'frame'}: ${message}.`);
+}
+
+/**
+ * Gives `handle(link, text, earlier)`, which answers one frame from a client and never rejects. `earlier` is a promise
+ * of the answers to the link's sends so far, and it resolves with `{answered}`, the same for the next frame.
+ */
+export function createRequests({ chat, clock, log, users }, hub) {
+  async function userInRoom(link) {
+    if (!link.cell) throw invalid('Open the socket with ?chat=<cell> to do that.');
+    const user = await users.get(link.person.id);
+    if (!user) throw unauthorized();
+    return user;
+  }
+
+  const handlers = {
+    join: async (link) => chat.join(await userInRoom(link), link.cell),
+    watch: (link, { cell }) => link.isOpen && hub.watchers.watch(link, cell),
+    ping: (link) => link.send({ type: 'pong', serverTime: clock.now() }),
+    async delete(link, { id }) {
+      const cell = await chat.deleteOwn(link.person.id, id);
+      if (cell !== link.cell) link.send({ type: 'removed', id });
+    },
+  };
+
+  function refuse(link, error, given) {
+    const { status, code, message, details } = toRefusal(error);
+    if (status >= 500 && !(error instanceof Refusal)) log.error({ err: error }, 'a frame failed');
+    const clientId = ClientId.safeParse(given?.clientId).data;
+    const id = given?.type === 'delete' ? ClientFrame.safeParse(given).data?.id : undefined;
+    link.send({ type: 'error', code, message, clientId, id, retryAfterMs: details.retryAfterMs });
+  }
+
+  return async function handle(link, text, earlier) {
+    let given;
+    try {
+      given = parseJson(text);
+      const frame = check(given);
+      if (frame.type === 'send') {
+        // A run of sends shares a commit. Any other frame waits for them, so none overtakes another.
+        const { outcome } = await chat.submit(await userInRoom(link), link.cell, frame);
+        const answer = outcome.then(
+          // A new message has reached its sender with the rest of the room.
+          ({ message, repeated }) => repeated && link.send({ ...message, type: 'message' }),
+          (error) => refuse(link, error, given),
+        );
+        return { answered: earlier ? earlier.then(() => answer) : answer };
+      }
+      await earlier;
+      await handlers[frame.type](link, frame);
+    } catch (error) {
+      await earlier;
+      refuse(link, error, given);
+    }
+    return {};
+  };
+}
