@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { readConfig } from '../src/config.js';
 import { OperatorError } from '../src/errors.js';
+import { backup, restore } from './admin/backups.js';
 import { dismiss, hide, reports, suspend, unsuspend } from './admin/moderation.js';
 import { connectAsStaff } from './admin/staff.js';
 import { runCommand } from './command.js';
@@ -12,6 +13,8 @@ const COMMANDS = {
   dismiss,
   suspend,
   unsuspend,
+  backup,
+  restore,
 };
 
 const usageOf = (name) => [name, ...COMMANDS[name].takes].join(' ');
