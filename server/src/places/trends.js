@@ -32,7 +32,9 @@ const toEvent = ({
 });
 
 /** Keeps places' scores right, and tells the caches and the open maps when they change. */
-export function createTrends({ db, bus, clock, jobs, trending }) {
+export function createTrends(site) {
+  const { db, bus, clock, jobs, trending } = site;
+
   /** Call after the commit, with what `recount` gave. A map that refetches on hearing of it gets the new list. */
   async function announce(changes) {
     const listed = changes.filter(({ retired }) => !retired);
@@ -41,13 +43,13 @@ export function createTrends({ db, bus, clock, jobs, trending }) {
     bus.publish('trend', { places: listed.map(toEvent) });
   }
 
-  const rescore = async (placeIds) => announce(await db.transaction().execute((trx) => recount(trx, placeIds, clock)));
+  const commitRecount = (placeIds) => db.transaction().execute((trx) => recount(trx, placeIds, clock));
 
   /** Looks before it locks, so that a place whose figures still hold is neither written to nor held up. */
   async function refresh(placeIds) {
     for (let start = 0; start < placeIds.length; start += BATCH) {
       const stale = await findChanges(db, placeIds.slice(start, start + BATCH), clock.now());
-      if (stale.length) await rescore(stale.map(({ id }) => id));
+      if (stale.length) await announce(await commitRecount(stale.map(({ id }) => id)));
     }
   }
 
@@ -56,7 +58,12 @@ export function createTrends({ db, bus, clock, jobs, trending }) {
 
   return {
     /** Call after committing anything that changes a place's check-ins or visible posts. */
-    rescore: (placeId) => rescore([placeId]),
+    async rescore(placeId) {
+      const changes = await commitRecount([placeId]);
+      // With no change, a racing request may have counted this write too, and not yet have told the caches.
+      await (changes.length ? announce(changes) : site.places.changed([placeId]));
+    },
+
     recount: (trx, placeId) => recount(trx, [placeId], clock),
     announce,
     refresh,

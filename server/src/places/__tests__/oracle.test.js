@@ -1,0 +1,174 @@
+// The lists against brute force over every place, in the parts of the world where geometry goes wrong.
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { cellAt, cellBounds, cellCentre } from '@hereabouts/core/cells';
+import { metresBetween } from '@hereabouts/core/distance';
+import { HOUR, MINUTE } from '@hereabouts/core/time';
+import fc from 'fast-check';
+import { travel } from '../../../testing/geography.js';
+import { startTestServer } from '../../../testing/server.js';
+import { searchNames } from '../search-names.js';
+
+const ANCHORS = [
+  { lat: 41.15, lon: -8.61 },
+  { lat: 0, lon: 0 },
+  { lat: -16.8, lon: 180 },
+  { lat: 87, lon: -179.9 },
+  { lat: 90, lon: 0 },
+  { lat: -89.98, lon: 60 },
+];
+const CATEGORIES = ['food', 'drink'];
+const WORDS = ['bar', 'barca', 'ca', 'cafe', 'sabar', '5%', 'a_b'];
+
+const near = (anchor, most) =>
+  fc.tuple(fc.noBias(fc.nat(most)), fc.noBias(fc.nat(359))).map(([metres, bearing]) => travel(anchor, metres, bearing));
+const anyCell = fc.oneof(...ANCHORS.map((anchor) => near(anchor, 5000))).map(cellAt);
+const anyCategory = fc.constantFrom('', ...CATEGORIES);
+const anyName = fc.array(fc.constantFrom(...WORDS), { minLength: 1, maxLength: 2 }).map((words) => words.join(' '));
+const check = (numRuns, ...parts) => fc.assert(fc.asyncProperty(...parts), { seed: 7, numRuns, endOnFailure: true });
+
+const places = ANCHORS.flatMap((anchor, seed) => {
+  const place = fc.record({
+    point: fc.oneof(near(anchor, 1200), near(anchor, 7000)),
+    names: fc.array(anyName, { minLength: 1, maxLength: 2 }),
+    category: fc.constantFrom(...CATEGORIES),
+    visitHoursAgo: fc.array(fc.noBias(fc.nat(30)), { maxLength: 3 }),
+  });
+  return fc.sample(place, { seed, numRuns: 200 });
+}).map(({ point, visitHoursAgo, ...place }, index) => ({
+  ...place,
+  ...point,
+  id: `place-${(index * 7919) % 1201}`,
+  retired: index % 20 === 0,
+  visits: visitHoursAgo.map((hours) => Date.parse('2027-03-10T12:00:00Z') - hours * HOUR),
+}));
+
+let server;
+let reader;
+before(async () => {
+  server = await startTestServer();
+  reader = await server.signUp('reader');
+  const visitor = await server.signUp('visitor');
+  const rows = places.map(({ id, names, category, lat, lon, retired }) => {
+    const naming = { sourceId: id, name: names[0], searchNames: searchNames(names) };
+    return { id, ...naming, category, lat, lon, retired, cell: cellAt({ lat, lon }) };
+  });
+  const visits = places.flatMap(({ id, visits: times }) =>
+    times.map((createdAt, index) => ({ id: `${id}-${index}`, userId: visitor.id, placeId: id, createdAt })),
+  );
+  await server.site.db.insertInto('places').values(rows).execute();
+  await server.site.db.insertInto('checkins').values(visits).execute();
+  await server.advance(10 * MINUTE);
+});
+after(() => server.close());
+
+async function ask(path, query) {
+  const { status, body } = await reader.get(`${path}?${new URLSearchParams(query)}`);
+  assert.equal(status, 200);
+  return body.places;
+}
+
+const ids = (list) => list.map(({ id }) => id);
+const byId = (a, b) => (a.id < b.id ? -1 : 1);
+const worth = (age) => (age < 3 * HOUR ? 4 : Number(age < 24 * HOUR));
+
+const listed = (category) =>
+  places
+    .filter((place) => !place.retired && (!category || place.category === category))
+    .map((place) => ({ ...place, score: place.visits.reduce((sum, at) => sum + worth(server.clock.now() - at), 0) }));
+
+const around = (cell, metres, category) =>
+  listed(category)
+    .map((place) => ({ ...place, metres: metresBetween(cellCentre(cell), place) }))
+    .filter((place) => place.metres <= metres)
+    .sort((a, b) => a.metres - b.metres || byId(a, b));
+
+async function assertTrending(cell, category) {
+  const expected = around(cell, 3000, category)
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score)
+    .slice(0, 20);
+  const found = await ask('/places', { cell, category });
+  assert.deepEqual(
+    found.map(({ id, trendScore }) => [id, trendScore]),
+    expected.map(({ id, score }) => [id, score]),
+  );
+}
+
+test('trending is the top 20 within 3 km, with ties to the nearer', () =>
+  check(80, anyCell, anyCategory, assertTrending));
+
+test('nearby is everything within 1 km, topped up to 50 from within 3 km', () =>
+  check(80, anyCell, anyCategory, async (cell, category) => {
+    const expected = around(cell, 3000, category).filter(({ metres }, rank) => metres <= 1000 || rank < 50);
+    assert.deepEqual(ids(await ask('/places/nearby', { cell, category })), ids(expected));
+  }));
+
+/** 0 for the best match, and -1 for none. */
+function matchOf(names, text) {
+  const unspaced = (words) => words.replaceAll(' ', '');
+  const hasEveryWord = text.split(' ').every((word) => names.some((name) => name.includes(word)));
+  if (!hasEveryWord && !names.some((name) => unspaced(name).startsWith(unspaced(text)))) return -1;
+  return [
+    (name) => unspaced(name) === unspaced(text),
+    (name) => name.startsWith(text),
+    (name) => name.includes(` ${text}`),
+    (name) => name.includes(text),
+    () => true,
+  ].findIndex((fits) => names.some(fits));
+}
+
+test('search gives the 50 best matches within 5 km', () => {
+  const typed = fc.tuple(anyName, fc.nat(2), fc.nat(9)).map(([name, from, length]) => name.slice(from, from + length + 1));
+  return check(80, anyCell, typed.map((text) => text.trim()).filter(Boolean), async (cell, text) => {
+    const expected = around(cell, 5000)
+      .map((place) => ({ ...place, match: matchOf(place.names, text) }))
+      .filter(({ match }) => match >= 0)
+      .sort((a, b) => a.match - b.match);
+    assert.deepEqual(ids(await ask('/places/search', { cell, q: text.toUpperCase() })), ids(expected.slice(0, 50)));
+  });
+});
+
+test('a view of any size holds its hottest places and nothing from outside', () => {
+  const corners = fc.oneof(
+    fc.tuple(anyCell, anyCell),
+    ...ANCHORS.map((anchor) => fc.tuple(near(anchor, 5000).map(cellAt), near(anchor, 5000).map(cellAt))),
+  );
+  return check(80, corners, anyCategory, async (cells, category) => {
+    const [southWest, northEast] = cells.sort((a, b) => cellCentre(a).lat - cellCentre(b).lat);
+    const [{ south, west }, { north, east }] = cells.map(cellBounds);
+    const inside = listed(category)
+      .filter(({ lat }) => lat >= south && lat <= north)
+      .filter(({ lon }) => (west < east ? lon >= west && lon <= east : lon >= west || lon <= east))
+      .sort((a, b) => b.score - a.score || byId(a, b));
+    const found = await ask('/places/area', { southWest, northEast, category });
+    assert.deepEqual(ids(found), ids(inside.slice(0, found.length)));
+    assert.ok(found.length >= Math.min(200, inside.filter(({ score }) => score > 0).length));
+    assert.ok(found.length <= 500);
+  });
+});
+
+test('a cached trending list is never stale after a check-in, a retirement or the passing of time', async () => {
+  let people = 0;
+  const changes = {
+    async checkIn(place) {
+      const person = await server.signUp(`person_${people++}`);
+      await server.site.checkins.checkIn(person, { placeId: place.id, lat: place.lat, lon: place.lon });
+      place.visits.push(server.clock.now());
+    },
+    async retire(place) {
+      await server.site.db.updateTable('places').set({ retired: true }).where('id', '=', place.id).execute();
+      await server.site.places.changed([place.id]);
+      place.retired = true;
+    },
+    wait: () => server.advance(HOUR),
+  };
+  const anyChange = fc.constantFrom('checkIn', 'checkIn', 'checkIn', 'retire', 'wait');
+  await check(40, anyCell, anyCategory, fc.nat(), anyChange, async (cell, category, choice, change) => {
+    const inReach = around(cell, 3000, category);
+    fc.pre(inReach.length > 0);
+    await assertTrending(cell, category);
+    await changes[change](places.find(({ id }) => id === inReach[choice % inReach.length].id));
+    await assertTrending(cell, category);
+  });
+});
