@@ -12,7 +12,10 @@ test('a fresh check-in is worth 4, an older one 1 and a post 2', () => {
 });
 
 test('a place rises or fades when its pace changes by more than a quarter', () => {
-  assert.deepEqual([direction(8, 11), direction(8, 10), direction(10, 8), direction(11, 8)], ['rising', 'steady', 'steady', 'fading']);
+  assert.deepEqual(
+    [direction(8, 11), direction(8, 10), direction(10, 8), direction(11, 8)],
+    ['rising', 'steady', 'steady', 'fading'],
+  );
   assert.deepEqual([direction(0, 1), direction(0, 0)], ['rising', 'fading']);
   assert.equal(trendDirection({ trendScore: 0, earlier: 0, lately: 0 }), 'steady');
 });

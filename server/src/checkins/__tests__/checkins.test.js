@@ -14,7 +14,8 @@ after(() => server.close());
 let people = 0;
 const newPerson = () => server.signUp(`person_${people++}`);
 const crowdOf = (size) => Promise.all(Array.from({ length: size }, newPerson));
-const checkIn = (person, place, metres = 0) => person.post('/checkins', { placeId: place.id, ...travel(place, metres) });
+const checkIn = (person, place, metres = 0) =>
+  person.post('/checkins', { placeId: place.id, ...travel(place, metres) });
 const pointsOf = async ({ id }) => (await server.site.users.get(id)).points;
 const detail = async (person, place) => (await person.get(`/places/${place.id}`)).body;
 
@@ -106,7 +107,14 @@ test('coordinates reach no reply, log or table', async () => {
   const here = { lat: 41.14673519, lon: -8.61058823 };
   const replies = [];
   for (const path of ['/location', '/checkins']) {
-    for (const wrong of [{}, {}, { lat: 42.14673519 }, { lat: 141.14673519 }, { lon: '-8.61058823' }, { placeId: 'gone' }]) {
+    for (const wrong of [
+      {},
+      {},
+      { lat: 42.14673519 },
+      { lat: 141.14673519 },
+      { lon: '-8.61058823' },
+      { placeId: 'gone' },
+    ]) {
       replies.push(await person.post(path, { placeId: place.id, ...here, ...wrong }));
     }
     const cutShort = await fetch(server.url + path, {

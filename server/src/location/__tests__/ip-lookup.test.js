@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { cellAt } from '@hereabouts/core/cells';
 import maxmind from 'maxmind';
 import { realData, skipWithoutRealData } from '../../../testing/programs.js';
 import { OperatorError } from '../../errors.js';
@@ -37,7 +38,7 @@ test('GEOIP_DB may hold flat records, and may lack IPv6', async () => {
 
 test("GEOIP_DB may hold MaxMind's records", { skip: skipWithoutRealData }, async () => {
   const lookUp = await openIpLookup(realData('geoip/GeoLite2-City-Test.mmdb'));
-  assert.deepEqual(await lookUp('81.2.69.142'), { name: 'London', cell: 'gcpvjf' });
+  assert.deepEqual(await lookUp('81.2.69.142'), { name: 'London', cell: cellAt({ lat: 51.5142, lon: -0.0931 }) });
   assert.equal((await lookUp('89.160.20.112')).name, 'Linköping');
   assert.equal(await lookUp('67.43.156.1'), undefined, 'a record that names only a country');
   assert.equal(await lookUp(UNIVERSITY_OF_PORTO), undefined);
@@ -45,6 +46,9 @@ test("GEOIP_DB may hold MaxMind's records", { skip: skipWithoutRealData }, async
 
 test('a GEOIP_DB that is missing, or is something else, is refused by name', async () => {
   for (const file of ['missing.mmdb', '.', fileURLToPath(import.meta.url)]) {
-    await assert.rejects(openIpLookup(file), (error) => error instanceof OperatorError && /^GEOIP_DB/.test(error.message));
+    await assert.rejects(
+      openIpLookup(file),
+      (error) => error instanceof OperatorError && /^GEOIP_DB/.test(error.message),
+    );
   }
 });

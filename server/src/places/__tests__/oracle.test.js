@@ -119,7 +119,9 @@ function matchOf(names, text) {
 }
 
 test('search gives the 50 best matches within 5 km', () => {
-  const typed = fc.tuple(anyName, fc.nat(2), fc.nat(9)).map(([name, from, length]) => name.slice(from, from + length + 1));
+  const typed = fc
+    .tuple(anyName, fc.nat(2), fc.nat(9))
+    .map(([name, from, length]) => name.slice(from, from + length + 1));
   return check(80, anyCell, typed.map((text) => text.trim()).filter(Boolean), async (cell, text) => {
     const expected = around(cell, 5000)
       .map((place) => ({ ...place, match: matchOf(place.names, text) }))

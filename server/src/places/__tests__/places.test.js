@@ -144,7 +144,17 @@ describe('search', () => {
   const town = newTown();
   const search = (q) => names('/places/search', town, { q });
   before(async () => {
-    const all = ['Bélâbre', 'Vendœuvres', 'Łódź', 'Straße', 'Чайхана', 'Καφενείο', '東京タワー', 'O’Malley’s', '100% Juice'];
+    const all = [
+      'Bélâbre',
+      'Vendœuvres',
+      'Łódź',
+      'Straße',
+      'Чайхана',
+      'Καφενείο',
+      '東京タワー',
+      'O’Malley’s',
+      '100% Juice',
+    ];
     for (const name of [...all, '1000 Grapes', 'x_y', 'xzy', 'Mc Donald']) await server.addPlace({ ...town, name });
     await edit(await server.addPlace({ ...town, name: 'Sé' }), { searchNames: searchNames(['Sé', 'Porto Cathedral']) });
   });
