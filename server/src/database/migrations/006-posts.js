@@ -17,6 +17,9 @@ export default [
   )`,
   `create index posts_cell on posts (cell, id)`,
   `create index posts_place on posts (place_id, id) where place_id is not null`,
+  // For trend scores: one place's last day, and every place's.
+  `create index posts_place_time on posts (place_id, created_at) where place_id is not null`,
+  `create index posts_time on posts (created_at) where place_id is not null`,
   `create index posts_author on posts (author_id, id)`,
   `create index posts_expiry on posts (expires_at) where expires_at is not null`,
   `create unique index posts_client on posts (author_id, client_id) where client_id is not null`,

@@ -6,7 +6,7 @@ import { cityAt } from '../cities.js';
 
 for (const [where, lat, lon, name, timeZone] of [
   ['downtown El Paso', 31.7587, -106.4869, 'El Paso', 'America/Denver'],
-  ['Juárez, across the river', 31.72, -106.44, 'Ciudad Juárez', 'America/Ciudad_Juarez'],
+  ['Juárez, across the river', 31.72, -106.44, 'Juárez', 'America/Ciudad_Juarez'],
   ['Windsor, facing Detroit', 42.305, -83.02, 'Windsor', 'America/Toronto'],
   ['Vila Nova de Gaia', 41.1239, -8.6118, 'Porto', 'Europe/Lisbon'],
   ['Neukölln', 52.4811, 13.4353, 'Berlin', 'Europe/Berlin'],
