@@ -69,3 +69,10 @@ export function createClient(getUrl, getToken = () => null) {
     socket: async (path = '/ws') => openSocket(getUrl().replace(/^http/, 'ws') + path, await getToken()),
   };
 }
+
+/** A client of a test server that holds the tokens of a real sign-in, and never refreshes them. */
+export const holding = (server, tokens) =>
+  createClient(
+    () => server.url,
+    () => tokens.access_token,
+  );

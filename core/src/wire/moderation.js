@@ -47,6 +47,12 @@ export const getReported = staffEndpoint('GET /staff/reports', {
   reply: z.object({ targets: z.array(Reported), hasMore: z.boolean() }),
 });
 
+export const getReportedMedia = staffEndpoint('GET /staff/media/:file', {
+  summary: 'The photo or video at /media/:file, even while it is hidden',
+  params: z.object({ file: z.string().regex(/^[\w-]+\.\w+$/) }),
+  reply: z.unknown(),
+});
+
 export const hideTarget = staffEndpoint('POST /staff/hide', {
   summary: "Hide a post, message or review, or remove a user's bio and avatar, and close its reports as actioned",
   body: Target,

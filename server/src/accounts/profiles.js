@@ -1,10 +1,11 @@
 import { isUniqueViolation } from '../database/open.js';
-import { Refusal, notFound, suspended, unauthorized } from '../errors.js';
+import { Refusal, notFound, suspended } from '../errors.js';
+import { writeAs } from './write-as.js';
 
 const handleTaken = () => new Refusal(409, 'handle_taken', 'That handle is taken. Try another.', { field: 'handle' });
 
 export function createAccounts(site) {
-  const { db, users, media } = site;
+  const { users, media } = site;
 
   /** The user's row as `GET /me` shows it. */
   function describe(user) {
@@ -12,11 +13,9 @@ export function createAccounts(site) {
     return { ...user, streakDays: site.progress.currentStreak(user) };
   }
 
-  async function write(trx, userId, { handle, bio, avatarUrl }, home) {
-    const user = await users.lock(trx, userId);
-    if (!user || user.status === 'deletionRequested') throw unauthorized();
+  async function write(trx, user, { handle, bio, avatarUrl }, home) {
     if (avatarUrl !== undefined && avatarUrl !== user.avatarUrl) {
-      if (avatarUrl) await media.attach(trx, { url: avatarUrl, ownerId: userId, to: 'avatar' });
+      if (avatarUrl) await media.attach(trx, { url: avatarUrl, ownerId: user.id, to: 'avatar' });
       await media.retire(trx, user.avatarUrl);
     }
     // A city worked out from the user's own cell is better than a guess from their address.
@@ -24,14 +23,14 @@ export function createAccounts(site) {
     await trx
       .updateTable('users')
       .set({ handle: handle ?? user.handle, bio: bio === '' ? null : bio, avatarUrl, ...guessed })
-      .where('id', '=', userId)
+      .where('id', '=', user.id)
       .execute();
-    return guessed && site.progress.cityChanged(trx, userId);
+    return guessed && site.progress.cityChanged(trx, user.id);
   }
 
   async function save(userId, fields, home) {
     try {
-      const moved = await db.transaction().execute((trx) => write(trx, userId, fields, home));
+      const moved = await writeAs(site, userId, (trx, user) => write(trx, user, fields, home));
       await moved?.announce();
     } catch (error) {
       // The index decides, so of two people racing for a handle exactly one gets it.

@@ -98,14 +98,18 @@ export function createModeration(site) {
         .offset(offset)
         .limit(PAGE + 1)
         .execute();
-      const targets = rows
-        .slice(0, PAGE)
-        .map(async ({ id, handle, status, ...row }) => ({
-          ...row,
-          author: { id, handle, status },
-          content: await look(row),
-        }));
+      const targets = rows.slice(0, PAGE).map(async ({ id, handle, status, ...row }) => ({
+        ...row,
+        author: { id, handle, status },
+        content: await look(row),
+      }));
       return { targets: await Promise.all(targets), hasMore: rows.length > PAGE };
+    },
+
+    /** Staff may see an upload that is hidden, since they must judge it, but not one whose time is up. */
+    async checkMedia(url) {
+      const upload = await db.selectFrom('media').select('expiresAt').where('url', '=', url).executeTakeFirst();
+      if (!upload || hasExpired(upload, clock.now())) throw notFound('That file');
     },
 
     /** A person cannot be hidden, but what their profile shows can be taken down: the bio and the avatar. */

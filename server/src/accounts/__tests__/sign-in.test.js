@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { DAY, HOUR, MINUTE, SECOND } from '@hereabouts/core/time';
-import { createClient } from '../../../testing/client.js';
+import { holding } from '../../../testing/client.js';
 import { startTestServer } from '../../../testing/server.js';
 import { beginSignIn, codeIn, proveAddress, signIn } from '../../../testing/sign-in.js';
 
@@ -10,11 +10,6 @@ const server = await startTestServer({
 });
 after(() => server.close());
 
-const holding = (tokens) =>
-  createClient(
-    () => server.url,
-    () => tokens.access_token,
-  );
 const refresh = (token) => server.guest.post('/auth/token', { grant_type: 'refresh_token', refresh_token: token });
 const rowsOf = (table) => server.site.db.selectFrom(table).selectAll().execute();
 const otherThan = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
@@ -41,9 +36,9 @@ describe('the sign-in page', () => {
 
     const { body: tokens } = await exchange(back);
     assert.deepEqual([tokens.token_type, tokens.expires_in], ['Bearer', 900]);
-    assert.equal((await holding(tokens).get('/me')).status, 404);
-    assert.equal((await holding(tokens).post('/me', { handle: 'ana' })).body.authSubject, 'ana@example.com');
-    assert.equal((await holding(await signIn(server, ' Ana@EXAMPLE.com ')).get('/me')).body.handle, 'ana');
+    assert.equal((await holding(server, tokens).get('/me')).status, 404);
+    assert.equal((await holding(server, tokens).post('/me', { handle: 'ana' })).body.authSubject, 'ana@example.com');
+    assert.equal((await holding(server, await signIn(server, ' Ana@EXAMPLE.com ')).get('/me')).body.handle, 'ana');
     assert.ok(!server.logs.some((line) => line.includes('ana@') || line.includes(tokens.refresh_token)));
   });
 
@@ -191,13 +186,13 @@ describe('the token exchange', () => {
   test('rotates refresh tokens, keeps only their hashes, and repeats an answer that was lost', async () => {
     const first = await signIn(server, 'rotate@example.com');
     await server.advance(15 * MINUTE);
-    assert.equal((await holding(first).get('/me')).status, 401);
+    assert.equal((await holding(server, first).get('/me')).status, 401);
     const lost = await Promise.all([refresh(first.refresh_token), refresh(first.refresh_token)]);
     await server.advance(DAY);
     const { body: second } = await refresh(first.refresh_token);
     assert.notEqual(second.refresh_token, first.refresh_token);
     for (const { body } of lost) assert.equal(body.refresh_token, second.refresh_token);
-    assert.equal((await holding(second).get('/me')).status, 404);
+    assert.equal((await holding(server, second).get('/me')).status, 404);
     assert.ok(!JSON.stringify(await rowsOf('sessions')).includes(second.refresh_token.split('.')[1]));
   });
 
@@ -208,13 +203,13 @@ describe('the token exchange', () => {
     const { body: third } = await refresh(second.refresh_token);
     assertRefused(await refresh(first.refresh_token));
     assertRefused(await refresh(third.refresh_token));
-    assert.equal((await holding(third).get('/me')).status, 401);
+    assert.equal((await holding(server, third).get('/me')).status, 401);
   });
 
   test("signing out ends that device's tokens and no other's", async () => {
     const [phone, tablet] = [await signIn(server, 'two@example.com'), await signIn(server, 'two@example.com')];
-    assert.equal((await holding(phone).post('/auth/signout')).status, 200);
-    assert.equal((await holding(phone).get('/me')).status, 401);
+    assert.equal((await holding(server, phone).post('/auth/signout')).status, 200);
+    assert.equal((await holding(server, phone).get('/me')).status, 401);
     assertRefused(await refresh(phone.refresh_token));
     assert.equal((await refresh(tablet.refresh_token)).status, 200);
   });

@@ -6,9 +6,10 @@ import { isLoopback } from '../../config.js';
 // Somebody is waiting at the sign-in page for this.
 const PATIENCE = 15 * SECOND;
 
-export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }) {
+/** Off loopback it insists on TLS, and nothing in the URL can turn that off. */
+export function smtpTransport({ SMTP_URL, MAIL_FROM, PUBLIC_URL }) {
   const nearby = isLoopback(new URL(SMTP_URL).hostname);
-  const transport = nodemailer.createTransport(
+  return nodemailer.createTransport(
     {
       url: SMTP_URL,
       // A relay on this machine seldom has a certificate for `localhost`, and nobody is in between to listen.
@@ -26,6 +27,10 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }) {
       },
     },
   );
+}
+
+export function createSmtpMailer(config) {
+  const transport = smtpTransport(config);
   // As an object, the recipient is one address and is never parsed as a list.
   return { send: ({ to, subject, text }) => transport.sendMail({ to: { name: '', address: to }, subject, text }) };
 }

@@ -125,8 +125,12 @@ input {
   border-radius: 16px;
   background: var(--well);
 }
+input:focus-visible {
+  outline-offset: -1px;
+}
 input[aria-invalid='true'] {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
 #code {
   font-size: 1.5rem;

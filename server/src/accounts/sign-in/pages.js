@@ -23,7 +23,7 @@ function legalLinks({ TERMS_URL, PRIVACY_URL }) {
 
 function introduction({ deleting, byEmail }) {
   if (deleting) return `First show that the ${APP_NAME} account is yours. Nothing is deleted until you confirm.`;
-  return `New here or coming back, there is no password to remember.${byEmail ? ' We email you a code.' : ''}`;
+  return `New here or coming back, you need no password.${byEmail ? ' We email you a code.' : ''}`;
 }
 
 /** `problem` is about the address, and `notice` about anything else. */

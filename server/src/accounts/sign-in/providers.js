@@ -43,8 +43,10 @@ function createProvider(site, settings) {
     const server = await discovered.fetch(id);
     const now = site.clock.now();
     const secret = signer ? await signClientSecret(settings, server.issuer, now) : settings.clientSecret;
-    const takesPost = server.token_endpoint_auth_methods_supported?.includes('client_secret_post');
-    const authentication = (signer || takesPost ? oidc.ClientSecretPost : oidc.ClientSecretBasic)(secret);
+    // Providers disagree about how a Basic header is encoded, so the form is used wherever it is allowed.
+    const methods = server.token_endpoint_auth_methods_supported ?? ['client_secret_basic'];
+    const basicOnly = methods.includes('client_secret_basic') && !methods.includes('client_secret_post');
+    const authentication = (basicOnly ? oidc.ClientSecretBasic : oidc.ClientSecretPost)(secret);
     // The library reads the system's time, and this makes it judge tokens by our clock.
     const client = { [oidc.clockSkew]: Math.round((now - Date.now()) / SECOND) };
     const connection = new oidc.Configuration(server, clientId, client, authentication);

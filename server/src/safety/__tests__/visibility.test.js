@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { isVisible } from '@hereabouts/core/visibility';
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { startTestServer } from '../../../testing/server.js';
+import { visibleTo } from '../visibility.js';
+
+const server = await startTestServer();
+after(() => server.close());
+const { db, visibility } = server.site;
+
+const NOW = 1000;
+const ids = [];
+for (const handle of ['one', 'two', 'three', 'four']) ids.push((await server.signUp(handle)).id);
+
+const person = fc.constantFrom(...ids);
+const world = fc.record({
+  viewer: fc.option(person),
+  statuses: fc.tuple(...ids.map(() => fc.constantFrom('active', 'active', 'suspended', 'deletionRequested'))),
+  blocks: fc.subarray(
+    ids.flatMap((blockerId) => ids.filter((id) => id !== blockerId).map((blockedId) => ({ blockerId, blockedId }))),
+    { maxLength: 5 },
+  ),
+});
+
+const items = ids.flatMap((author) =>
+  ['visible', 'hidden', 'expired', 'deleted'].flatMap((status) =>
+    [null, NOW - 1, NOW, NOW + 1].map((expiresAt) => ({ author, status, expiresAt })),
+  ),
+);
+const column = (name) => items.map((item) => item[name]);
+const table = sql`unnest(${column('author')}::text[], ${column('status')}::text[], ${column('expiresAt')}::bigint[])
+  with ordinality as items (author, status, expires_at, position)`;
+
+async function arrange({ statuses, blocks }) {
+  await sql`update users set status = given.status
+    from unnest(${ids}::text[], ${statuses}::text[]) as given (id, status) where users.id = given.id`.execute(db);
+  await db.deleteFrom('blocks').execute();
+  const rows = blocks.map((block) => ({ ...block, createdAt: NOW }));
+  if (rows.length > 0) await db.insertInto('blocks').values(rows).execute();
+  await visibility.blocksChanged(...ids);
+}
+
+test("queries, and the sets that sockets use, show exactly what core's isVisible shows", async () => {
+  const agree = fc.asyncProperty(world, async ({ viewer, statuses, blocks }) => {
+    await arrange({ statuses, blocks });
+    const pairs = blocks.map(Object.values).filter((pair) => pair.includes(viewer));
+    const blocked = new Set(pairs.flat().filter((id) => id !== viewer));
+    if (viewer) assert.deepEqual(await visibility.blockedWith(viewer), blocked);
+
+    const hidden = new Set([...blocked, ...ids.filter((id, index) => statuses[index] === 'deletionRequested')]);
+    const rule = visibleTo(viewer, NOW, { table: 'items', author: 'author' });
+    const { rows } = await sql`select ${rule} as shown from ${table} order by position`.execute(db);
+    assert.deepEqual(
+      rows.map(({ shown }) => shown),
+      items.map((item) => isVisible(item, item.author, hidden, NOW)),
+    );
+  });
+  await fc.assert(agree, { seed: 20270106, numRuns: 100 });
+});
