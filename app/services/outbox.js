@@ -29,6 +29,7 @@ export function createOutbox({ name, deliver, onFailed }) {
     add: (payload) => current().add(payload),
     retry: (id) => queue?.retry(id),
     remove: (id) => queue?.remove(id),
+    flush: () => queue?.flush(),
     start() {
       const { flush } = current();
       const stops = [onSurroundingsChange(flush), live.on('open', flush)];

@@ -52,3 +52,5 @@ jest.mock('expo-image-manipulator', () => require('./fakeImageManipulator'));
 // markers unless a test calls `loadRealSkia`.
 jest.mock('react-native-maps', () => require('./fakeNativeMap'));
 jest.mock('../components/map/drawing/loadPainter', () => ({ loadPainter: jest.fn(() => new Promise(() => {})) }));
+
+jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: (source) => ({ source, pause() {} }) }));

@@ -1,1 +1,61 @@
-export { default } from '../components/Screen';
+import { POINTS } from '@hereabouts/core/points';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+import ChipTabs from '../components/ChipTabs';
+import Header from '../components/Header';
+import PagedList from '../components/PagedList';
+import RankRow from '../components/profile/RankRow';
+import Screen from '../components/Screen';
+import Text from '../components/Text';
+import { useFreshOnFocus } from '../hooks/useFreshOnFocus';
+import { makeStyles } from '../hooks/useTheme';
+import { leaderboardQuery } from '../services/progress';
+import { useSession } from '../stores/session';
+
+const PERIODS = { weekly: 'This week', all: 'All time' };
+const EARNING = `A check-in earns ${POINTS.checkIn} points and ${POINTS.firstVisit} more at a new place, a review ${POINTS.review} and a post ${POINTS.post}.`;
+
+export default function LeaderboardScreen() {
+  const styles = useStyles();
+  const user = useSession((session) => session.user);
+  const [period, setPeriod] = useState('weekly');
+  const query = useQuery(leaderboardQuery(period));
+  useFreshOnFocus('progress');
+
+  const { city, entries = [], me } = query.data ?? {};
+  const isOwn = ({ userId }) => userId === user?.id;
+  // The user's own rank is always on the first screenful: in the list if it is near the top, and else above it.
+  const ownRow = me && user && entries.length > 0 && !entries.slice(0, 5).some(isOwn);
+
+  return (
+    <Screen sky>
+      <Header title="Leaderboard" subtitle={city}>
+        <ChipTabs label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+      </Header>
+      <PagedList
+        key={period}
+        onSky
+        query={query}
+        items={entries}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => <RankRow entry={item} own={isOwn(item)} />}
+        ListHeaderComponent={
+          <View style={styles.head}>
+            {ownRow && <RankRow own entry={{ ...user, ...me }} />}
+            <Text variant="caption" centred>
+              Your total is live. Other people's lag by an hour or two, so that points never show where someone is.
+            </Text>
+          </View>
+        }
+        empty={{
+          emoji: '🏆',
+          title: period === 'weekly' ? 'No points this week yet' : 'No points yet',
+          message: EARNING,
+        }}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ head: { gap: space.md, marginBottom: space.md } }));

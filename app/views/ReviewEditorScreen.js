@@ -1,1 +1,24 @@
-export { default } from '../components/Screen';
+import { useQuery } from '@tanstack/react-query';
+import ErrorState from '../components/ErrorState';
+import Header from '../components/Header';
+import LoadingState from '../components/LoadingState';
+import ReviewForm from '../components/reviews/ReviewForm';
+import Screen from '../components/Screen';
+import { usePlace } from '../hooks/usePlace';
+import { ownReviewQuery } from '../services/reviews';
+
+export default function ReviewEditorScreen({ route }) {
+  const { placeId } = route.params;
+  const { place } = usePlace(placeId);
+  const { data: mine, error, refetch } = useQuery(ownReviewQuery(placeId));
+
+  let body = <ReviewForm key={placeId} placeId={placeId} mine={mine} />;
+  if (mine === undefined) body = error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+
+  return (
+    <Screen>
+      <Header back title={mine ? 'Edit your review' : 'Write a review'} subtitle={place?.name} />
+      {body}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import { discardMedia, pickMedia } from '../../services/media';
+import { useDraft } from '../../stores/draft';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import Tappable from '../Tappable';
+import Text from '../Text';
+import PostMedia from './PostMedia';
+
+const SOURCES = [
+  { title: 'Photo', label: 'Take a photo', icon: 'camera', source: 'camera', kinds: ['photo'] },
+  { title: 'Video', label: 'Record a video', icon: 'videocam', source: 'camera', kinds: ['video'] },
+  { title: 'Gallery', label: 'Choose from gallery', icon: 'images', source: 'gallery', kinds: ['photo', 'video'] },
+];
+
+async function attach({ source, kinds }) {
+  const media = await pickMedia({ source, kinds });
+  if (media) useDraft.setState({ media });
+}
+
+function detach(media) {
+  useDraft.setState({ media: null });
+  discardMedia(media);
+}
+
+/** The draft's photo or video, or the three ways to get one. */
+export default function DraftMedia() {
+  const styles = useStyles();
+  const media = useDraft((draft) => draft.media);
+
+  if (media) {
+    return (
+      <View>
+        <PostMedia kind={media.kind} uri={media.uri} label={`Your ${media.kind}`} />
+        <IconButton
+          kind="floating"
+          icon="close"
+          label={`Remove ${media.kind}`}
+          onPress={() => detach(media)}
+          style={styles.remove}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.sources}>
+      {SOURCES.map((way) => (
+        <Tappable key={way.title} label={way.label} onPress={() => attach(way)} style={styles.source}>
+          <Icon name={way.icon} tone="accentText" />
+          <Text variant="label" tone="accentText">
+            {way.title}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  remove: { position: 'absolute', top: space.sm, right: space.sm },
+  sources: { flexDirection: 'row', gap: space.sm },
+  source: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.tint,
+  },
+}));

@@ -1,0 +1,88 @@
+import { metresBetween } from '@hereabouts/core/distance';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { CATEGORY_LOOKS } from '../../constants/categories';
+import { useNearbyPlaces } from '../../hooks/useNearbyPlaces';
+import { makeStyles } from '../../hooks/useTheme';
+import { usePosition } from '../../stores/position';
+import { distanceWords } from '../../utils/placeWords';
+import Button from '../Button';
+import ErrorState from '../ErrorState';
+import Icon from '../Icon';
+import LoadingState from '../LoadingState';
+import Tappable from '../Tappable';
+import Text from '../Text';
+
+const FIRST_SHOWN = 3;
+const MORE_SHOWN = 12;
+
+function Choice({ icon, title, detail, selected, onPress }) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={selected}
+      label={detail ? `${title}, ${detail}` : title}
+      pressedScale={1}
+      onPress={onPress}
+      style={[styles.choice, selected && styles.selected]}
+    >
+      <Icon name={icon} size={18} tone={selected ? 'accentText' : 'faint'} />
+      <Text variant="strong" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        {detail}
+      </Text>
+      <Icon name={selected ? 'checkmark-circle' : 'ellipse-outline'} tone={selected ? 'accentText' : 'faint'} />
+    </Tappable>
+  );
+}
+
+/** "This area", and then the places nearby, nearest first. `value` is a place, or null for the area. */
+export default function PlacePicker({ value, onChange }) {
+  const styles = useStyles();
+  const position = usePosition((state) => state.position);
+  const { places, error, isPending, refetch } = useNearbyPlaces();
+  const [count, setCount] = useState(FIRST_SHOWN);
+
+  const nearest = places.slice(0, count);
+  const shown = !value || nearest.some(({ id }) => id === value.id) ? nearest : [...nearest, value];
+
+  return (
+    <View style={styles.picker}>
+      <View role="radiogroup" aria-label="Post to">
+        <Choice icon="radio-outline" title="This area" selected={!value} onPress={() => onChange(null)} />
+        {shown.map((place) => (
+          <Choice
+            key={place.id}
+            icon={CATEGORY_LOOKS[place.category].icon}
+            title={place.name}
+            detail={position && distanceWords(metresBetween(position, place))}
+            selected={place.id === value?.id}
+            onPress={() => onChange(place)}
+          />
+        ))}
+      </View>
+      {places.length > count && (
+        <Button compact kind="plain" title="More places" onPress={() => setCount(count + MORE_SHOWN)} />
+      )}
+      {places.length === 0 && isPending && <LoadingState compact label="Loading nearby places" />}
+      {places.length === 0 && error && <ErrorState compact emoji={null} error={error} onRetry={refetch} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  picker: { marginHorizontal: -space.sm },
+  choice: {
+    minHeight: size.target + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  selected: { backgroundColor: colors.tint },
+  title: { flex: 1, textAlign: 'left' },
+}));

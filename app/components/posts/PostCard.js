@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import { serverUrl } from '../../services/api';
+import { strangerActions } from '../../services/contributions';
+import { removePost, toggleLike, togglePin } from '../../services/posts/actions';
+import { showActions } from '../../stores/dialogs';
+import { useSession } from '../../stores/session';
+import { counted } from '../../utils/placeWords';
+import { postAgeWords, postOpacity } from '../../utils/postAge';
+import Byline from '../Byline';
+import Card from '../Card';
+import Icon from '../Icon';
+import Tag from '../Tag';
+import Tappable from '../Tappable';
+import Text from '../Text';
+import PostMedia from './PostMedia';
+
+function openMenu(post) {
+  const { user, suspended } = useSession.getState();
+  const own = [
+    !suspended && { label: post.pinned ? 'Unpin' : 'Pin', icon: 'pin-outline', onPress: () => togglePin(post) },
+    { label: 'Delete post', icon: 'trash-outline', destructive: true, onPress: () => removePost(post) },
+  ].filter(Boolean);
+  const author = { id: post.authorId, handle: post.handle };
+  return showActions({ actions: author.id === user.id ? own : strangerActions('post', post.id, author) });
+}
+
+function Like({ post }) {
+  const styles = useStyles();
+  const suspended = useSession((session) => session.suspended);
+  const tone = post.liked ? 'accentText' : 'secondary';
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={post.liked}
+      label={`Like, ${counted(post.likeCount, 'like')}`}
+      disabled={suspended && !post.liked}
+      pressedScale={0.88}
+      onPress={() => toggleLike(post)}
+      style={styles.control}
+    >
+      <Icon name={post.liked ? 'heart' : 'heart-outline'} tone={tone} />
+      <Text variant="label" tone={tone}>
+        {post.likeCount || 'Like'}
+      </Text>
+    </Tappable>
+  );
+}
+
+function PlaceLink({ post: { placeId, placeName } }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Tappable
+      role="link"
+      label={placeName}
+      onPress={() => navigation.navigate('PlaceDetail', { placeId })}
+      style={[styles.control, styles.shrinks]}
+    >
+      <Icon name="location" size={16} tone="accentText" />
+      <Text variant="label" tone="accentText" numberOfLines={1} style={styles.shrinks}>
+        {placeName}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** A post as it stands at `time`: unless it is pinned, it fades as it ages. `atPlace` leaves out the link to its place. */
+function PostCard({ post, time, atPlace }) {
+  const styles = useStyles();
+  const hidden = post.status === 'hidden';
+  const mediaLabel = `${post.mediaType === 'video' ? 'Video' : 'Photo'} by ${post.handle}`;
+  return (
+    <Card role="article" style={[styles.card, !hidden && styles.withFoot]}>
+      <Byline
+        handle={post.handle}
+        avatarUrl={post.avatarUrl}
+        caption={postAgeWords(post, time)}
+        menuLabel={`Options for the post by ${post.handle}`}
+        onMenu={() => openMenu(post)}
+      >
+        {post.pinned && <Tag icon="pin" title="Pinned" style={styles.pin} />}
+      </Byline>
+      <View style={[styles.content, { opacity: postOpacity(post, time) }]}>
+        {post.text ? <Text variant="reading">{post.text}</Text> : null}
+        {post.mediaUrl && !hidden ? (
+          <PostMedia kind={post.mediaType} uri={serverUrl(post.mediaUrl)} label={mediaLabel} />
+        ) : null}
+      </View>
+      {hidden ? (
+        <Tag icon="eye-off" title="Hidden from others" />
+      ) : (
+        <View style={styles.foot}>
+          <Like post={post} />
+          {post.placeId && !atPlace ? <PlaceLink post={post} /> : null}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export default memo(PostCard);
+
+const useStyles = makeStyles(({ size, space }) => ({
+  card: { gap: space.md },
+  withFoot: { paddingBottom: space.xs },
+  pin: { alignSelf: 'center' },
+  content: { gap: space.md },
+  foot: { marginTop: -space.sm, flexDirection: 'row', justifyContent: 'space-between', gap: space.lg },
+  control: { minHeight: size.target, minWidth: size.target, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinks: { flexShrink: 1 },
+}));

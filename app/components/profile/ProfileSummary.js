@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import { badgesQuery, userQuery, visitsQuery } from '../../services/progress';
+import { useSession } from '../../stores/session';
+import { counted } from '../../utils/placeWords';
+import Avatar from '../Avatar';
+import Button from '../Button';
+import Card from '../Card';
+import ErrorState from '../ErrorState';
+import LoadingState from '../LoadingState';
+import MiniMap from '../map/MiniMap';
+import SectionLabel from '../SectionLabel';
+import Text from '../Text';
+import BadgeProgress from './BadgeProgress';
+import StreakBar from './StreakBar';
+
+/** A card for one query. `draw` is given its data. */
+function LoadedCard({ title, options, draw }) {
+  const styles = useStyles();
+  const { data, error, refetch } = useQuery(options);
+  const waiting = error ? <ErrorState compact error={error} onRetry={refetch} /> : <LoadingState compact />;
+  return (
+    <Card style={styles.card}>
+      <SectionLabel>{title}</SectionLabel>
+      {data ? draw(data) : waiting}
+    </Card>
+  );
+}
+
+const drawBadges = ({ badges }) => <BadgeProgress badges={badges} />;
+
+const drawVisits = ({ cells }) => (
+  <>
+    <MiniMap cells={cells} />
+    <Text variant="caption" tone="faint">
+      {cells.length > 0 ? 'Marked by area, not by spot.' : 'Check in somewhere and its area shows here.'} Only you see
+      this map.
+    </Text>
+  </>
+);
+
+/** Who the user is, and their streak, badges and map. */
+export default function ProfileSummary() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { user, suspended } = useSession();
+  useQuery(userQuery);
+  if (!user) return null;
+
+  return (
+    <>
+      <Card style={styles.person}>
+        <Avatar handle={user.handle} url={user.avatarUrl} size={88} />
+        <View style={styles.names}>
+          <Text variant="title" centred>
+            {user.handle}
+          </Text>
+          <Text variant="label" tone="accentText" centred>
+            {[counted(user.points, 'point'), user.homeCity].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {user.bio ? (
+          <Text tone="secondary" centred style={styles.names}>
+            {user.bio}
+          </Text>
+        ) : null}
+        <Button
+          compact
+          kind="secondary"
+          icon="create-outline"
+          title="Edit profile"
+          disabled={suspended}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </Card>
+      <Card>
+        <StreakBar days={user.streakDays} />
+      </Card>
+      <LoadedCard title="Your check-ins" options={visitsQuery} draw={drawVisits} />
+      <LoadedCard title="Badges" options={badgesQuery} draw={drawBadges} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { gap: space.md },
+  person: { alignItems: 'center', gap: space.md },
+  names: { alignSelf: 'stretch' },
+}));

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import { strangerActions } from '../../services/contributions';
+import { showActions } from '../../stores/dialogs';
+import { counted } from '../../utils/placeWords';
+import Avatar from '../Avatar';
+import Card from '../Card';
+import Text from '../Text';
+
+const MEDALS = { 1: '🥇', 2: '🥈', 3: '🥉' };
+
+/** One person on the leaderboard. A press on anyone else offers to report or block them. */
+export default function RankRow({ entry: { rank, userId, handle, avatarUrl, points }, own }) {
+  const styles = useStyles();
+  const openMenu = () =>
+    showActions({ title: handle, actions: strangerActions('user', userId, { id: userId, handle }) });
+  const spoken = `Rank ${rank}, ${own ? 'you' : handle}, ${counted(points, 'point')}`;
+  const medal = points > 0 && MEDALS[rank];
+  return (
+    <Card
+      {...(own ? { role: 'group', accessible: true, 'aria-label': spoken } : { label: spoken, onPress: openMenu })}
+      style={[styles.row, own && styles.own]}
+    >
+      <Text variant={medal ? 'header' : 'strong'} tone={medal ? 'text' : 'secondary'} centred style={styles.rank}>
+        {medal || (points > 0 ? rank : '–')}
+      </Text>
+      <Avatar handle={handle} url={avatarUrl} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={1}>
+          {handle}
+        </Text>
+        {own && (
+          <Text variant="caption" tone="accentText">
+            {points > 0 ? `You · rank ${rank}` : 'You · no points yet'}
+          </Text>
+        )}
+      </View>
+      <Text variant="title" tone={own ? 'accentText' : 'text'} style={styles.points}>
+        {points}
+        <Text variant="caption" tone="faint">
+          {' pts'}
+        </Text>
+      </Text>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingRight: space.lg,
+    boxShadow: 'none',
+  },
+  own: { borderColor: colors.accentText },
+  rank: { minWidth: 32, fontVariant: ['tabular-nums'] },
+  words: { flex: 1 },
+  points: { fontVariant: ['tabular-nums'] },
+}));
