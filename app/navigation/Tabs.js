@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useUnreadHere } from '../hooks/useRooms';
 import ChatsScreen from '../views/ChatsScreen';
 import ExploreScreen from '../views/ExploreScreen';
 import FeedScreen from '../views/FeedScreen';
@@ -11,6 +12,7 @@ const { Navigator, Screen } = createBottomTabNavigator();
 const drawTabBar = (props) => <TabBar {...props} />;
 
 export default function Tabs() {
+  const unread = useUnreadHere();
   return (
     <Navigator
       backBehavior="history"
@@ -19,7 +21,7 @@ export default function Tabs() {
       screenOptions={{ headerShown: false }}
     >
       <Screen name="Explore" component={ExploreScreen} options={{ icon: 'compass' }} />
-      <Screen name="Chats" component={ChatsScreen} options={{ icon: 'chatbubbles' }} />
+      <Screen name="Chats" component={ChatsScreen} options={{ icon: 'chatbubbles', tabBarBadge: unread }} />
       <Screen name="Feed" component={FeedScreen} options={{ icon: 'images' }} />
       <Screen name="Leaderboard" component={LeaderboardScreen} options={{ icon: 'trophy' }} />
       <Screen name="Profile" component={ProfileScreen} options={{ icon: 'person' }} />

@@ -1,3 +1,4 @@
+import { restoreDrafts } from '../stores/chatDrafts';
 import { toast } from '../stores/dialogs';
 import { call } from './api';
 import { createChatClient } from './chat/client';
@@ -29,6 +30,7 @@ export function chatClient() {
 /** Erases what expired while the app was closed and sends what was left waiting, whichever screen opens first. */
 export function runChat() {
   const { setActive, nudge } = chatClient();
+  restoreDrafts();
   sweepStrandedMedia();
   return whileInForeground(() => {
     setActive(true);

@@ -1,3 +1,4 @@
+import { usePosition, viewCell } from '../stores/position';
 import { setAccountStatus } from '../stores/session';
 import { whileInForeground } from './foreground';
 import { linkTo, onSurroundingsChange } from './surroundings';
@@ -11,7 +12,7 @@ function emit(type, frame) {
 }
 
 function sendWatch() {
-  const cell = watches.at(-1)?.cell;
+  const cell = watches.at(-1)?.cell ?? viewCell(usePosition.getState());
   if (cell && cell !== watched && link.send({ type: 'watch', cell })) watched = cell;
 }
 
@@ -29,7 +30,10 @@ const link = linkTo('/ws', {
 
 /** The app's one socket for everything that is not a chat room. */
 export const live = {
-  /** Follows places and rooms within 3 km of a cell until the result is called. The latest watch is the one in force. */
+  /**
+   * Follows places and rooms within 3 km of a cell until the result is called. The latest watch is the one in force;
+   * with none, the user's own surroundings are followed.
+   */
   watch(cell) {
     const watch = { cell };
     watches.push(watch);
@@ -55,9 +59,6 @@ export const live = {
 export const stayLive = () =>
   whileInForeground(() => {
     link.start();
-    const unsubscribe = onSurroundingsChange(link.nudge);
-    return () => {
-      unsubscribe();
-      link.stop();
-    };
+    const stops = [onSurroundingsChange(link.nudge), usePosition.subscribe(sendWatch), link.stop];
+    return () => stops.forEach((stop) => stop());
   });

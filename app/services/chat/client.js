@@ -29,8 +29,11 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
       amend({ imageUrl: fields.imageUrl });
       if (signal.aborted) return;
     }
+    const room = rooms.get(roomId);
+    // The server refuses a quote of a message that has gone, and the reply is worth more than the quote.
+    if (fields.replyToId && room.history.isGone(fields.replyToId)) delete fields.replyToId;
     try {
-      await rooms.get(roomId).send(id, fields);
+      await room.send(id, fields);
     } catch (error) {
       // An earlier try did arrive, and the message has been deleted since. There is nothing left to send.
       if (error.code !== 'not_found') throw error;
@@ -88,6 +91,8 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
   return {
     outbox,
     discard,
+    /** The photo is uploaded afresh, since the server purges an upload that no message has claimed. */
+    retry: (id) => outbox.retry(id, { imageUrl: undefined }),
     /** Opens a room for a screen. Call `leave` once, when the screen goes. */
     enter(cell) {
       viewers.set(cell, (viewers.get(cell) ?? 0) + 1);

@@ -2,12 +2,10 @@ import { hasExpired } from '@hereabouts/core/expiry';
 import { getMessage, getMessages } from '@hereabouts/core/wire/chat';
 import { createStore } from 'zustand/vanilla';
 import { createAlarm } from '../delivery/timing.js';
-import { findMessage, positionOf, reusing, withChange, without } from './timeline.js';
+import { findMessage, isLoadedRange, positionOf, reusing, withChange, without } from './timeline.js';
 
 // After a reconnect, held messages beyond this many are let go instead of being checked. Scrolling brings them back.
 const MOST_RECHECKED = 2000;
-
-const isLoadedRange = (id, floor) => floor === null || id >= floor;
 
 /**
  * What the app knows of one room's messages. Its store holds:
@@ -151,6 +149,7 @@ export function createHistory({ cell, call, clock, pageSize = 100 }) {
       wantedQuotes.add(id);
       if (!refetching) fetchQuote(id);
     },
+    isGone: (id) => store.getState().source === 'server' && quotedMessage(store.getState(), id) === null,
     forgetSender: (senderId) => publish({}, (message) => message.senderId === senderId),
     close() {
       round.abort();

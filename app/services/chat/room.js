@@ -61,7 +61,7 @@ export function createRoom({ cell, connect, call, clock, pageSize, onOpen, rando
       history.change(frame.id, null);
       awaited.get(frame.id)?.();
     } else if (type === 'error') {
-      awaited.get(frame.clientId)?.(failure(frame.code, frame.message));
+      awaited.get(frame.clientId ?? frame.id)?.(failure(frame.code, frame.message));
     }
   }
 

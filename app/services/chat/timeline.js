@@ -36,3 +36,6 @@ export const reusing = (held, fetched) =>
     const copy = findMessage(held, message.id);
     return copy?.handle === message.handle && copy.avatarUrl === message.avatarUrl ? copy : message;
   });
+
+/** Whether a timeline that is complete from `floor` onwards would hold this id. A null floor is the room's start. */
+export const isLoadedRange = (id, floor) => floor === null || id >= floor;

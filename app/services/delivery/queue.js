@@ -136,11 +136,14 @@ export function createQueue({ saved, clock, where, newId, deliver, onFailed, ran
       return id;
     },
     /** Gives a failed entry five more minutes, from where the user stands now, at the back of the queue. */
-    retry(id) {
+    retry(id, change) {
       const entry = find(id);
       if (!entry?.failure) return;
       pause.stop();
-      commit([...entries().filter((other) => other !== entry), { ...entry, ...stamp() }]);
+      commit([
+        ...entries().filter((other) => other !== entry),
+        { ...entry, payload: { ...entry.payload, ...change }, ...stamp() },
+      ]);
     },
     stop() {
       state = 'stopped';

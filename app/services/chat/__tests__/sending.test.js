@@ -82,7 +82,7 @@ test('after five minutes a message fails with the reason and its text, and Retry
   server.reachable = true;
   await clock.advance(MINUTE);
   expect(server.texts()).toEqual([]);
-  phone.client.outbox.retry(id);
+  phone.client.retry(id);
   await settle();
   expect(server.texts()).toEqual(['late']);
 });
@@ -141,6 +141,15 @@ test('when the server doubts where the user is, it is told again, once', async (
   await clock.advance(0);
   expect(report.mock.calls.map(([{ force }]) => force)).toEqual([false, true, false, true]);
   expect([texts(), failures()]).toEqual([['forgotten'], [['too far', 'out_of_area']]]);
+});
+
+test('a reply to a message that has gone is sent without its quote', async () => {
+  const { server, send, state } = await openRoom();
+  const [kept, gone] = [server.say('kept'), server.say('gone')];
+  server.remove(gone.id);
+  [kept, gone].forEach(({ id }) => send('reply', { replyToId: id }));
+  await settle();
+  expect(state().messages.map(({ replyToId }) => replyToId)).toEqual([null, kept.id, null]);
 });
 
 test('a photo is uploaded once, with progress, and its file is removed when the message is stored', async () => {

@@ -1,0 +1,35 @@
+import { cellOffset } from '@hereabouts/core/cells';
+import { View } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+
+/** The nine cells around `centre`, north up, with the room's cell filled in and a dot for the middle one. */
+export default function AreaGrid({ centre, cell, size = 44 }) {
+  const styles = useStyles();
+  const offset = cellOffset(centre, cell);
+  const square = { borderRadius: size / 12 };
+  return (
+    <View aria-hidden style={[styles.grid, { width: size, height: size }]}>
+      {[1, 0, -1].map((north) => (
+        <View key={north} style={styles.row}>
+          {[-1, 0, 1].map((east) => {
+            const isRoom = north === offset.north && east === offset.east;
+            return (
+              <View key={east} style={[styles.square, square, isRoom && styles.room]}>
+                {north === 0 && east === 0 && <View style={[styles.dot, isRoom && styles.dotInRoom]} />}
+              </View>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  grid: { gap: 2 },
+  row: { flex: 1, flexDirection: 'row', gap: 2 },
+  square: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.border },
+  room: { backgroundColor: colors.accent },
+  dot: { width: '40%', aspectRatio: 1, borderRadius: radius.pill, backgroundColor: colors.secondary },
+  dotInRoom: { backgroundColor: colors.onAccent },
+}));

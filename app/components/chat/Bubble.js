@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { use } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import Icon from '../Icon';
+import Text from '../Text';
+import { offerActions } from './messageActions';
+import MessagePhoto from './MessagePhoto';
+import Quote from './Quote';
+import { RoomContext } from './roomContext';
+import SharedPlace from './SharedPlace';
+
+const LONG_PRESS = 350;
+const SPOKEN_ACTIONS = [{ name: 'longpress', label: 'Message options' }];
+
+/** One control in a bubble. They are siblings, never nested, so that a screen reader or keyboard reaches each. */
+function Part({ onOptions, style, ...rest }) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      delayLongPress={LONG_PRESS}
+      onPress={onOptions}
+      onLongPress={onOptions}
+      accessibilityActions={SPOKEN_ACTIONS}
+      onAccessibilityAction={onOptions}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...rest}
+    />
+  );
+}
+
+export default function Bubble({ rowKey, message, entry, isOwn, startsGroup, minutesLeft, details }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const shared = use(RoomContext);
+  const { text, imageUrl, photo, replyToId, placeId } = message;
+  const author = isOwn ? 'You' : message.handle;
+  const onOptions = () => offerActions({ message, entry, isOwn, ...shared });
+
+  // In its last hour a bubble hollows out, but its words keep enough contrast to be read to the end.
+  const strength = minutesLeft ? minutesLeft / 60 : 1;
+  const isSolid = isOwn && !minutesLeft && !entry?.failure;
+  const fadedTone = strength > 0.5 ? 'secondary' : 'faint';
+  const tone = isSolid ? 'onAccent' : minutesLeft ? fadedTone : 'text';
+  const fill = [isOwn ? styles.ownFill : styles.fill, isSolid && styles.solidFill, entry?.failure && styles.failedFill];
+
+  return (
+    <View style={[styles.bubble, startsGroup && (isOwn ? styles.ownTail : styles.tail), minutesLeft && styles.fading]}>
+      <View style={[StyleSheet.absoluteFill, fill, { opacity: strength }]} />
+      {replyToId && (
+        <Part onOptions={onOptions} onPress={() => shared.reveal(replyToId)} style={styles.inset}>
+          <Quote id={replyToId} />
+        </Part>
+      )}
+      {(imageUrl || photo) && (
+        <Part
+          aria-label={`Photo from ${isOwn ? 'you' : author}`}
+          onOptions={onOptions}
+          onPress={entry ? onOptions : () => shared.viewPhoto(message.id)}
+          style={styles.inset}
+        >
+          <MessagePhoto rowKey={rowKey} message={message} entry={entry} strength={strength} />
+        </Part>
+      )}
+      {placeId && (
+        <Part onOptions={onOptions} onPress={() => navigation.push('PlaceDetail', { placeId })} style={styles.inset}>
+          <SharedPlace id={placeId} />
+        </Part>
+      )}
+      <Part
+        aria-label={
+          text ? `${author}: ${text}, ${details}` : `Options for a message from ${isOwn ? 'you' : author}, ${details}`
+        }
+        hitSlop={text ? 2 : 10}
+        onOptions={onOptions}
+        style={text ? styles.words : styles.more}
+      >
+        {text ? (
+          <Text variant="reading" tone={tone} selectable={false}>
+            {text}
+          </Text>
+        ) : (
+          <Icon name="ellipsis-horizontal" size={16} tone={tone} />
+        )}
+      </Part>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  bubble: {
+    flexShrink: 1,
+    minWidth: size.target,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+  },
+  tail: { borderTopLeftRadius: 6 },
+  ownTail: { borderTopRightRadius: 6 },
+  fading: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.faint },
+  fill: { backgroundColor: colors.bar },
+  ownFill: { backgroundColor: colors.tint },
+  solidFill: { backgroundColor: colors.accent },
+  failedFill: { backgroundColor: colors.dangerTint },
+  inset: { margin: space.xs, marginBottom: 0, borderRadius: radius.md, overflow: 'hidden' },
+  words: { paddingHorizontal: 14, paddingVertical: 9 },
+  more: { height: 24, alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: 14 },
+  pressed: { opacity: 0.7 },
+}));

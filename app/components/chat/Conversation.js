@@ -1,0 +1,58 @@
+import { useMemo, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { useSendObstacle } from '../../hooks/useChat';
+import { serverUrl } from '../../services/api';
+import { findMessage } from '../../services/chat/timeline';
+import { takeBack } from '../../services/composing';
+import { changeDraft } from '../../stores/chatDrafts';
+import ImageViewer from '../ImageViewer';
+import Composer from './Composer';
+import ComposerOff from './ComposerOff';
+import MessageList from './MessageList';
+import { RoomContext } from './roomContext';
+
+/** A room's messages and its composer, and the few things that one asks of the other. */
+export default function Conversation({ room, lastReadId }) {
+  const list = useRef(null);
+  const input = useRef(null);
+  const obstacle = useSendObstacle(room.cell);
+  const [viewedId, setViewedId] = useState(null);
+  // Looked up afresh, so that a photo on the whole screen goes when its message does.
+  const viewed = useStore(room.history.store, ({ messages }) => viewedId && findMessage(messages, viewedId));
+
+  const shared = useMemo(() => {
+    // A sheet that is closing hands the focus back to where it came from, so this has to come after.
+    const focusInput = () => setTimeout(() => input.current?.focus());
+    return {
+      room,
+      viewPhoto: setViewedId,
+      reveal: (id) => list.current?.reveal(id),
+      reply(replyToId) {
+        changeDraft(room.cell, { replyToId });
+        focusInput();
+      },
+      edit(entryId) {
+        takeBack(entryId);
+        focusInput();
+      },
+    };
+  }, [room]);
+
+  return (
+    <RoomContext value={shared}>
+      <MessageList ref={list} room={room} lastReadId={lastReadId} />
+      {obstacle ? (
+        <ComposerOff cell={room.cell} obstacle={obstacle} />
+      ) : (
+        <Composer cell={room.cell} inputRef={input} onSent={() => list.current?.toBottom()} />
+      )}
+      {viewed && (
+        <ImageViewer
+          uri={serverUrl(viewed.imageUrl)}
+          label={`Photo from ${viewed.handle}`}
+          onClose={() => setViewedId(null)}
+        />
+      )}
+    </RoomContext>
+  );
+}

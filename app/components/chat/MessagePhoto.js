@@ -1,0 +1,70 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import { serverUrl } from '../../services/api';
+import { useNetwork } from '../../stores/network';
+import Icon from '../Icon';
+import Text from '../Text';
+
+const WIDEST = 248;
+// What the avatar, the margins and the note beside a bubble take.
+const AROUND = 124;
+
+/** A photo in a frame of fixed shape, so that loading it moves nothing. It is held in memory only, never on disk. */
+export default function MessagePhoto({ rowKey, message: { photo, imageUrl }, entry, strength }) {
+  const styles = useStyles();
+  const width = Math.min(WIDEST, useWindowDimensions().width - AROUND);
+  const offline = useNetwork((network) => network.offline);
+  const [wasBroken, setBroken] = useState(false);
+  const percent = Math.round((entry?.progress ?? 0) * 100);
+
+  return (
+    <View style={[styles.frame, { width }]}>
+      <Icon name="image-outline" size={32} tone="faint" />
+      <Image
+        // A photo that failed to load gets another go when the network changes.
+        key={wasBroken && offline}
+        source={photo?.uri ?? serverUrl(imageUrl)}
+        recyclingKey={rowKey}
+        cachePolicy="memory"
+        accessibilityLabel=""
+        onError={() => setBroken(true)}
+        style={[StyleSheet.absoluteFill, { opacity: 0.3 + 0.7 * strength }]}
+      />
+      {entry && !entry.failure && (
+        <View role="progressbar" aria-label="Sending photo" aria-valuenow={percent} style={styles.progress}>
+          <View style={styles.track}>
+            <View style={[styles.done, { width: `${percent}%` }]} />
+          </View>
+          <Text variant="caption">{`${percent}%`}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  frame: {
+    minWidth: '100%',
+    aspectRatio: 4 / 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.page,
+  },
+  progress: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    bottom: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.bar,
+  },
+  track: { flex: 1, height: 4, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.border },
+  done: { height: 4, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,46 @@
+import { use, useEffect } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { makeStyles } from '../../hooks/useTheme';
+import { quotedMessage } from '../../services/chat/history';
+import { gist } from '../../utils/chatWords';
+import Text from '../Text';
+import { RoomContext } from './roomContext';
+
+/** The message that a reply refers to. Its words are read from the original each time, so they end with it. */
+export default function Quote({ id, prefix = '' }) {
+  const styles = useStyles();
+  const { history } = use(RoomContext).room;
+  const quoted = useStore(history.store, (state) => quotedMessage(state, id));
+  useEffect(() => history.wantQuote(id), [history, id]);
+
+  return (
+    <View style={styles.quote}>
+      <View style={[styles.bar, !quoted && styles.idleBar]} />
+      <View style={styles.words}>
+        {quoted && (
+          <Text variant="caption" tone="accentText" numberOfLines={1} selectable={false}>
+            {prefix + quoted.handle}
+          </Text>
+        )}
+        <Text tone={quoted ? 'secondary' : 'faint'} numberOfLines={1} selectable={false}>
+          {quoted ? gist(quoted) : quoted === null ? 'This message is gone' : 'An earlier message'}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  quote: {
+    minHeight: 52,
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: 10,
+    paddingVertical: space.sm,
+    backgroundColor: colors.page,
+  },
+  bar: { width: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
+  idleBar: { backgroundColor: colors.border },
+  words: { flexShrink: 1, justifyContent: 'center' },
+}));

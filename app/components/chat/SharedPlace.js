@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { CATEGORY_LOOKS } from '../../constants/categories';
+import { usePlace } from '../../hooks/usePlace';
+import { makeStyles } from '../../hooks/useTheme';
+import Icon from '../Icon';
+import CategoryDisc from '../places/CategoryDisc';
+import Text from '../Text';
+
+/** A place inside a message, with its live score. It has one height whether or not the place has loaded. */
+export default function SharedPlace({ id }) {
+  const styles = useStyles();
+  const { place, error } = usePlace(id);
+  if (!place) {
+    return (
+      <View style={styles.card}>
+        <Icon name="location-outline" tone="faint" />
+        <Text tone="faint" style={styles.words}>
+          {error?.code === 'not_found' ? 'This place is no longer on the map' : 'A place'}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.card}>
+      <CategoryDisc place={place} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={1} selectable={false} style={styles.name}>
+          {place.name}
+        </Text>
+        <View style={styles.facts}>
+          <Text variant="overline" tone="accentText" selectable={false}>
+            {CATEGORY_LOOKS[place.category].title}
+          </Text>
+          {place.trendScore > 0 && (
+            <View role="img" aria-label={`Trend score ${place.trendScore}`} style={styles.score}>
+              <Icon name="flame" size={13} tone="streak" />
+              <Text variant="caption">{place.trendScore}</Text>
+            </View>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  card: {
+    minWidth: 188,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 10,
+    paddingRight: space.lg,
+    backgroundColor: colors.page,
+  },
+  words: { flexShrink: 1, gap: 2 },
+  name: { textAlign: 'left' },
+  facts: { minHeight: 16, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  score: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+}));
