@@ -2,12 +2,14 @@
 import { readConfig } from '../src/config.js';
 import { OperatorError } from '../src/errors.js';
 import { backup, restore } from './admin/backups.js';
+import { importFile } from './admin/import.js';
 import { dismiss, hide, reports, suspend, unsuspend } from './admin/moderation.js';
 import { connectAsStaff } from './admin/staff.js';
 import { runCommand } from './command.js';
 
 /** Each is `{takes, summary, run}`. `takes` names its arguments, and `run({config, staff}, ...arguments)` does it. */
 const COMMANDS = {
+  import: importFile,
   reports,
   hide,
   dismiss,
@@ -21,7 +23,7 @@ const usageOf = (name) => [name, ...COMMANDS[name].takes].join(' ');
 const USAGE = [
   'Usage: npm run admin -- COMMAND',
   '',
-  ...Object.keys(COMMANDS).map((name) => `  ${usageOf(name).padEnd(20)}${COMMANDS[name].summary}`),
+  ...Object.keys(COMMANDS).map((name) => `  ${usageOf(name).padEnd(26)}${COMMANDS[name].summary}`),
 ].join('\n');
 
 await runCommand(async () => {
@@ -29,7 +31,10 @@ await runCommand(async () => {
   if (['help', '--help', '-h'].includes(name)) return console.log(USAGE);
   if (!Object.hasOwn(COMMANDS, name)) throw new OperatorError(name ? `There is no command ${name}.\n${USAGE}` : USAGE);
   const { takes, run } = COMMANDS[name];
-  if (given.length !== takes.length) throw new OperatorError(`Usage: npm run admin -- ${usageOf(name)}`);
+  const least = takes.filter((word) => !word.startsWith('[')).length;
+  if (given.length < least || given.length > takes.length) {
+    throw new OperatorError(`Usage: npm run admin -- ${usageOf(name)}`);
+  }
   const config = readConfig(process.env);
   return run({ config, staff: connectAsStaff(config) }, ...given);
 });

@@ -5,6 +5,7 @@ import { Worker } from 'node:worker_threads';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { OperatorError } from '../errors.js';
+import { cannotImport } from './formats/faults.js';
 import { recordSources, retireMissing, saveNeighbourhoods, savePlaces } from './queries.js';
 
 const TOO_LARGE = 'it needs more memory than an import may take. Cut it into cities with `osmium extract`.';
@@ -23,21 +24,20 @@ export function createImporter(site) {
 
   /** The worker's messages, until it is done. It waits after each batch of rows until the next is asked for. */
   async function* readInWorker(file, name) {
-    const refusal = (cause) => new OperatorError(`Cannot import ${name}: ${cause} Nothing was changed.`);
     const worker = new Worker(new URL('./worker.js', import.meta.url), {
       workerData: { path: file },
       resourceLimits: HEAP,
     });
     try {
       for await (const [message] of on(worker, 'message', { signal: closing.signal })) {
-        if (message.fault) throw refusal(message.fault);
+        if (message.fault) throw cannotImport(name, message.fault);
         if (message.done) return;
         yield message;
         if (message.rows) worker.postMessage('next');
       }
     } catch (error) {
       if (closing.signal.aborted) throw new OperatorError(`The server stopped while importing ${name}. Repeat it.`);
-      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? refusal(TOO_LARGE) : error;
+      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? cannotImport(name, TOO_LARGE) : error;
     } finally {
       await worker.terminate();
     }

@@ -1,6 +1,7 @@
 import { OperatorError } from '../../errors.js';
 
-// Each message follows "Cannot import FILE: ".
+/** What the operator reads. `cause` is the message of a reader's OperatorError, such as those below. */
+export const cannotImport = (name, cause) => new OperatorError(`Cannot import ${name}: ${cause} Nothing was changed.`);
 
 export const notMapData = (what) =>
   new OperatorError(`${what}, not map data. Give an OpenStreetMap file: .osm.pbf, OSM XML, Overpass JSON or GeoJSON.`);
