@@ -1,6 +1,5 @@
 import { MINUTE } from '@hereabouts/core/time';
 import { sql } from 'kysely';
-import { authorVisibleTo } from '../safety/visibility.js';
 import { withdrawLikes } from './likes.js';
 
 const PURGE_BATCH = 1000;
@@ -19,13 +18,6 @@ export function managePostLifecycle(site) {
     }
   });
 
-  async function withdrawAuthor(userId) {
-    await withdrawLikes(db, userId);
-    const posts = await db.selectFrom('posts').select(['placeId', 'mediaUrl']).where('authorId', '=', userId).execute();
-    for (const { mediaUrl } of posts) await media.update(db, mediaUrl, { hidden: true });
-    for (const placeId of new Set(posts.map((post) => post.placeId))) if (placeId) await site.trends.rescore(placeId);
-  }
-
   site.content.post = {
     find: (id) =>
       db
@@ -40,8 +32,6 @@ export function managePostLifecycle(site) {
           .updateTable('posts')
           .set({ status: hidden ? 'hidden' : 'visible' })
           .where('id', '=', id)
-          // Dismissing a report must not bring back the media of someone who is leaving.
-          .where(authorVisibleTo(null, 'posts.authorId'))
           .returning(['placeId', 'mediaUrl'])
           .executeTakeFirst();
         await media.update(trx, row?.mediaUrl, { hidden });
@@ -50,8 +40,10 @@ export function managePostLifecycle(site) {
       if (post?.placeId) await site.trends.rescore(post.placeId);
     },
 
-    withdrawAuthor,
-    // The cascade removes the rows. This mends the counts if the server stopped before it had withdrawn them.
-    eraseAuthor: withdrawAuthor,
+    async withdrawAuthor(userId) {
+      await withdrawLikes(db, userId);
+      const posted = await db.selectFrom('posts').select('placeId').distinct().where('authorId', '=', userId).execute();
+      await site.trends.refresh(posted.flatMap(({ placeId }) => placeId ?? []));
+    },
   };
 }

@@ -16,13 +16,6 @@ async function rate(trx, placeId) {
 export function createReviews(site) {
   const { db, clock, progress } = site;
 
-  async function withdrawAuthor(userId) {
-    const reviews = await db.selectFrom('reviews').select('placeId').where('userId', '=', userId).execute();
-    const placeIds = reviews.map(({ placeId }) => placeId);
-    for (const placeId of placeIds) await db.transaction().execute((trx) => rate(trx, placeId));
-    if (placeIds.length > 0) await site.places.changed(placeIds);
-  }
-
   site.content.review = {
     async find(id) {
       const review = await db
@@ -47,9 +40,12 @@ export function createReviews(site) {
       if (review) await site.places.changed([review.placeId]);
     },
 
-    withdrawAuthor,
-    // The cascade removes the rows. This mends the ratings if the server stopped before it had withdrawn them.
-    eraseAuthor: withdrawAuthor,
+    async withdrawAuthor(userId) {
+      const reviews = await db.selectFrom('reviews').select('placeId').where('userId', '=', userId).execute();
+      const placeIds = reviews.map(({ placeId }) => placeId);
+      for (const placeId of placeIds) await db.transaction().execute((trx) => rate(trx, placeId));
+      if (placeIds.length > 0) await site.places.changed(placeIds);
+    },
   };
 
   return {
