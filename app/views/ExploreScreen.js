@@ -1,1 +1,58 @@
-export { default } from '../components/Screen';
+import { useState } from 'react';
+import Button from '../components/Button';
+import Icon from '../components/Icon';
+import Screen from '../components/Screen';
+import Tappable from '../components/Tappable';
+import Text from '../components/Text';
+import LiveMap from '../components/map/LiveMap';
+import MapControls from '../components/map/MapControls';
+import MapTopBar, { useFloatingStyle, useSearchBoxStyle, useTopBarHeight } from '../components/map/MapTopBar';
+import TrendingSheet, { RESTING, useSheetHeights } from '../components/places/TrendingSheet';
+import { useLiveMap } from '../hooks/useLiveMap';
+import { useSize } from '../hooks/useSize';
+import { useMapView } from '../stores/mapView';
+
+export default function ExploreScreen({ navigation }) {
+  const [size, onLayout] = useSize();
+  const [level, setLevel] = useState(RESTING);
+  const top = useTopBarHeight();
+  const heights = useSheetHeights(size?.height ?? 0, top);
+  const map = useLiveMap({ size, top, bottom: heights[level] });
+
+  function openFullMap(params) {
+    useMapView.setState({ handedCamera: map.camera });
+    navigation.navigate('MapView', params);
+  }
+
+  return (
+    <Screen testID="Explore" onLayout={onLayout} style={{ overflow: 'hidden' }}>
+      <MapTopBar>
+        <Tappable label="Search places" onPress={() => openFullMap({ focus: 'search' })} style={useSearchBoxStyle()}>
+          <Icon name="search" size={18} tone="faint" />
+          <Text variant="reading" tone="faint" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            Search places
+          </Text>
+        </Tappable>
+        <Button
+          compact
+          kind="secondary"
+          icon="expand"
+          title="Full map"
+          onPress={() => openFullMap()}
+          style={useFloatingStyle()}
+        />
+      </MapTopBar>
+      {size && (
+        <>
+          <LiveMap map={map} />
+          <TrendingSheet
+            {...{ map, heights, level }}
+            screenHeight={size.height}
+            controls={<MapControls map={map} />}
+            onLevel={setLevel}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,1 +1,104 @@
-export { default } from '../components/Screen';
+import { canReachRoom } from '@hereabouts/core/cells';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import BackButton from '../components/BackButton';
+import IconButton from '../components/IconButton';
+import LoadingState from '../components/LoadingState';
+import LocationPrompt from '../components/LocationPrompt';
+import Screen from '../components/Screen';
+import Text from '../components/Text';
+import CheckInBar from '../components/places/CheckInBar';
+import MissingPlace from '../components/places/MissingPlace';
+import PlaceActions from '../components/places/PlaceActions';
+import PlaceHero from '../components/places/PlaceHero';
+import PlaceSummary from '../components/places/PlaceSummary';
+import RetryLine from '../components/places/RetryLine';
+import TrendStory from '../components/places/TrendStory';
+import PlacePosts from '../components/posts/PlacePosts';
+import PlaceReviews from '../components/reviews/PlaceReviews';
+import { useLiveTrends } from '../hooks/useLiveTrends';
+import { usePlace } from '../hooks/usePlace';
+import { makeStyles, useTheme } from '../hooks/useTheme';
+import { usePosition } from '../stores/position';
+
+// About where the place's name has scrolled under the bar.
+const TITLE_AFTER = 200;
+
+/** The place's own room if the user can send there. From afar it is theirs, where a tip is more use than a refusal. */
+function roomToShareIn(place) {
+  const { cell } = usePosition.getState();
+  return !cell || canReachRoom(cell, place.cell) ? place.cell : cell;
+}
+
+export default function PlaceDetailScreen({ route, navigation }) {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { placeId } = route.params;
+  const { place, detail, error, refetch } = usePlace(placeId);
+  const [scrolled, setScrolled] = useState(false);
+  useLiveTrends(place?.cell);
+  // A review or a post may have been written since the screen was last in front.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  if (!place) return <MissingPlace title="Place" error={error} onRetry={refetch} />;
+
+  const share = () => navigation.navigate('ChatRoom', { cell: roomToShareIn(place), sharePlaceId: placeId });
+  return (
+    <Screen testID="Place detail">
+      <View style={[styles.bar, scrolled && styles.solid, { paddingTop: top + space.sm }]}>
+        <BackButton kind="floating" />
+        <Text aria-hidden variant="strong" numberOfLines={1} style={styles.title}>
+          {scrolled ? place.name : ''}
+        </Text>
+        <IconButton
+          kind="floating"
+          icon="map"
+          label="Show on the map"
+          onPress={() => navigation.push('MapView', { placeId })}
+        />
+        <IconButton kind="floating" icon="paper-plane" label="Share to area chat" onPress={share} />
+      </View>
+      <ScrollView
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > TITLE_AFTER)}
+      >
+        <PlaceHero category={place.category} />
+        <View style={styles.content}>
+          <PlaceSummary place={place} />
+          <LocationPrompt reason="Checking in and posting need your location." />
+          <PlaceActions place={place} />
+          {error && <RetryLine error={error} onRetry={refetch} />}
+          {detail ? <TrendStory detail={detail} /> : !error && <LoadingState compact />}
+          <PlacePosts placeId={placeId} />
+          <PlaceReviews placeId={placeId} />
+          <Text variant="caption" tone="faint" centred>
+            Place data © OpenStreetMap contributors
+          </Text>
+        </View>
+      </ScrollView>
+      <CheckInBar place={place} nextCheckInAt={detail?.nextCheckInAt} />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows, space }) => ({
+  bar: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
+    pointerEvents: 'box-none',
+  },
+  solid: { backgroundColor: colors.card, boxShadow: shadows.card },
+  title: { flex: 1, marginLeft: space.xs, textAlign: 'left' },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xl },
+}));

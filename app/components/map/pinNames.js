@@ -1,12 +1,10 @@
 import { counted, placeSummary } from '../../utils/placeWords';
 
-export const roomSummary = ({ memberCount }) => counted(memberCount, 'member');
-
 const NAMES = {
   place: ({ places }) => `Marker: ${placeSummary(places[0])}`,
   quiet: ({ places }) => `Marker: ${placeSummary(places[0])}`,
   cluster: ({ places }) => `Cluster of ${places.length} places, with ${places[0].name}`,
-  room: ({ room }) => `Area chat, ${roomSummary(room)}`,
+  room: ({ room }) => `Area chat, ${counted(room.memberCount, 'member')}`,
 };
 
 /** What a screen reader calls a pin, if it is a control. */

@@ -30,17 +30,17 @@ function countBadge(brush, count, radius, palette) {
   brush.text(count, BADGE, { ...at, colour: palette.badgeText });
 }
 
-const place = ({ size, category, busy, count }, palette) =>
+const place = ({ size, category, filled, count }, palette) =>
   square(size + 2 * HALO, (brush) => {
     const radius = size / 2;
     const { icon } = CATEGORY_LOOKS[category];
-    if (busy) {
+    if (filled) {
       brush.circle(radius + 1, { colour: palette.busy[0], alpha: 0.6, blur: 4 });
       raisedDisc(brush, radius, { sweep: palette.busy }, { ...palette, rimWidth: 2.5 });
     } else {
-      raisedDisc(brush, radius, { colour: palette.calm }, { ...palette, rim: palette.busy[0], rimWidth: 2 });
+      raisedDisc(brush, radius, { colour: palette.calm }, { ...palette, rim: palette.busy[0], rimWidth: 1.5 });
     }
-    brush.icon(icon, size * 0.48, busy ? palette.onBusy : palette.onCalm);
+    brush.icon(icon, size * 0.48, filled ? palette.onBusy : palette.onCalm);
     if (count) countBadge(brush, count, radius, palette);
   });
 
@@ -50,17 +50,22 @@ const quiet = ({ size, category }, palette) =>
     brush.icon(CATEGORY_LOOKS[category].icon, size * 0.52, palette.quietName);
   });
 
-const cluster = ({ size, count }, palette) =>
+const cluster = ({ size, filled, count }, palette) =>
   square(size + 2 * HALO, (brush) => {
-    brush.circle(size / 2 + size / 7, { colour: palette.cluster[0], alpha: 0.22 });
-    raisedDisc(brush, size / 2, { sweep: palette.cluster }, { ...palette, rimWidth: 2 });
-    brush.text(count, { size: Math.round(7 + size * 0.2), weight: 800 }, { colour: palette.onCluster });
+    brush.circle(size / 2 + size / 7, { colour: palette.busy[0], alpha: filled ? 0.3 : 0.2 });
+    if (filled) raisedDisc(brush, size / 2, { sweep: palette.cluster }, { ...palette, rimWidth: 2 });
+    else raisedDisc(brush, size / 2, { colour: palette.calm }, { ...palette, rim: palette.busy[0], rimWidth: 1.5 });
+    brush.text(
+      count,
+      { size: Math.round(7 + size * 0.2), weight: 800 },
+      { colour: filled ? palette.onCluster : palette.onCalm },
+    );
   });
 
 const dot = ({ trending }, palette) =>
   square(DOT_SIZE + 4, (brush) => {
-    const radius = trending ? DOT_SIZE / 2 : DOT_SIZE / 2 - 1.25;
-    brush.circle(radius + 1.25, { colour: palette.halo });
+    const radius = trending ? DOT_SIZE / 2 : DOT_SIZE / 2 - 1.75;
+    brush.circle(radius + 1, { colour: palette.halo });
     brush.circle(radius, { colour: trending ? palette.busy[0] : palette.dot });
   });
 
@@ -123,4 +128,13 @@ const ring = ({ level }, { ring: colour }) => ({
   scale: 1,
 });
 
-export const LOOKS = { place, quiet, cluster, dot, me, room, label, ring };
+// How near a check-in must be.
+const reach = (_, { busy: [colour] }) => ({
+  ...square(RING_PIXELS, (brush) => {
+    brush.circle(RING_PIXELS / 2 - 2, { colour, alpha: 0.12 });
+    brush.circle(RING_PIXELS / 2 - 2, { colour, stroke: 3 });
+  }),
+  scale: 1,
+});
+
+export const LOOKS = { place, quiet, cluster, dot, me, room, label, ring, reach };

@@ -4,7 +4,7 @@ export const TILE_SOURCE = 'streets';
 const MOST_TILE_ZOOM = 14;
 
 // With no glyph server in the style, MapLibre draws labels in the browser's fonts. The first name sets the weight.
-const SYSTEM_FONTS = ['system-ui', 'Roboto', 'Helvetica', 'Arial'];
+const SYSTEM_FONTS = ['-apple-system', 'BlinkMacSystemFont', 'Segoe UI', 'Roboto', 'Helvetica', 'Arial'];
 
 const byZoom = (...stops) => ['interpolate', ['exponential', 1.6], ['zoom'], ...stops];
 const fadeIn = (from, to) => ['interpolate', ['linear'], ['zoom'], from, 0, to, 1];
@@ -62,13 +62,13 @@ function streetLayers(palette) {
       { ...stroke(palette.road, byZoom(14, 0.5, 18, 4)), 'line-opacity': fadeIn(13.5, 15.5) },
       13.5,
     ),
-    road('minor-edges', 'minor', stroke(palette.roadEdge, byZoom(13, 1, 14, 3, 18, 22)), 13),
-    road('major-edges', 'major', stroke(palette.roadEdge, byZoom(8, 1, 14, 5.6, 18, 32))),
-    road('minor-roads', 'minor', stroke(palette.road, byZoom(11, 0.3, 14, 1.9, 18, 20)), 11),
-    road('major-roads', 'major', stroke(palette.majorRoad, byZoom(8, 0.5, 14, 4.2, 18, 30))),
+    road('minor-edges', 'minor', stroke(palette.roadEdge, byZoom(13, 1, 14, 2.6, 18, 22)), 13),
+    road('major-edges', 'major', stroke(palette.roadEdge, byZoom(8, 1, 14, 4.8, 18, 32))),
+    road('minor-roads', 'minor', stroke(palette.road, byZoom(11, 0.3, 14, 1.6, 18, 20)), 11),
+    road('major-roads', 'major', stroke(palette.majorRoad, byZoom(8, 0.5, 14, 3.6, 18, 30))),
     road('railways', 'rail', { ...stroke(palette.rail, byZoom(12, 0.6, 18, 2)), 'line-dasharray': [3, 3] }, 12),
     names(FIRST_NAME_LAYER, 'roads', { ...streetNames, filter: ofKind('minor', 'path'), minzoom: 14.8 }),
-    names('major-street-names', 'roads', { ...streetNames, filter: ofKind('major'), minzoom: 13.5 }),
+    names('major-street-names', 'roads', { ...streetNames, filter: ofKind('major'), minzoom: 14.4 }),
     names('neighbourhood-names', 'labels', {
       filter: ofKind('neighbourhood'),
       minzoom: 11.5,

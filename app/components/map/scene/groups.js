@@ -3,7 +3,7 @@ import { WORLD_POINTS, wrapLon } from './camera';
 import { CHOSEN_SIZE, clusterSize, placeSize } from './sizes';
 import { clash, disc } from './space';
 
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 54;
 // A neighbour with this share of a place's score is too important to hide behind it.
 const RIVAL_SHARE = 0.6;
 

@@ -20,16 +20,22 @@ export function ringLevel({ lastMessageAt, messagesLastHour }, now) {
   return Math.ceil(RING_LEVELS * (0.25 + 0.75 * talk) * freshness);
 }
 
+/** The corners of the square that holds a circle on the ground. */
+export function boundsAround({ lat, lon }, metres) {
+  const above = { lat, lon, zoom: 0 };
+  const reach = metres / metresPerPoint(above);
+  return {
+    northEast: fromScreen(above, { x: reach, y: -reach }),
+    southWest: fromScreen(above, { x: -reach, y: reach }),
+  };
+}
+
 function ringOf(room, level, camera) {
   const centre = cellCentre(room.id);
-  const point = toScreen(camera, centre);
-  const radius = RADII_M[level - 1] / metresPerPoint({ lat: centre.lat, zoom: camera.zoom });
-  // Measured at a fixed zoom, so that moving the camera never changes a ring's bounds.
-  const above = { ...centre, zoom: 0 };
-  const reach = RADII_M[level - 1] / metresPerPoint(above);
-  const northEast = fromScreen(above, { x: reach, y: -reach });
-  const southWest = fromScreen(above, { x: -reach, y: reach });
-  return { key: `ring:${room.id}`, room, level, ...point, radius, northEast, southWest };
+  const metres = RADII_M[level - 1];
+  const radius = metres / metresPerPoint({ lat: centre.lat, zoom: camera.zoom });
+  const look = { kind: 'ring', level };
+  return { key: `ring:${room.id}`, room, look, radius, ...toScreen(camera, centre), ...boundsAround(centre, metres) };
 }
 
 /** The heat rings that reach into the frame, the strongest first. */
@@ -40,5 +46,5 @@ export function ringsInView({ rooms, camera, frame, now }, margin) {
     .map(({ room, level }) => ringOf(room, level, camera))
     .filter(({ radius }) => radius >= RADIUS_POINTS.least && radius <= RADIUS_POINTS.most)
     .filter((ring) => isInFrame(ring, frame, margin + ring.radius))
-    .sort((a, b) => b.level - a.level || (a.key < b.key ? -1 : 1));
+    .sort((a, b) => b.look.level - a.look.level || (a.key < b.key ? -1 : 1));
 }

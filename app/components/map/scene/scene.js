@@ -4,16 +4,17 @@ import { ZOOM, isFullZoom, isInFrame, pointsBetween, toScreen } from './camera';
 import { groupOf, groupSpots } from './groups';
 import { dotPin, groupPin, labelPin, mePin, roomPin } from './pins';
 import { ringsInView } from './rings';
-import { DOT_SIZE, LABEL_HEIGHT, ME_SIZE, ROOM_TAG } from './sizes';
-import { around, createSpace, disc } from './space';
+import { DOT_SIZE, LABEL_HEIGHT, ROOM_TAG } from './sizes';
+import { around, clash, createSpace, disc } from './space';
 
 /** How far beyond the frame the scene reaches, so that a short pan reveals no bare map. */
 export const MARGIN = 90;
 
 const DOTS_FROM_ZOOM = 13.5;
-const QUIET_ICONS_FROM_ZOOM = ZOOM.street - 0.2;
-const DOT_ROOM = DOT_SIZE * 2.5;
-const AREA_PER_LEADER = 20_000;
+const CLOSE_FROM_ZOOM = ZOOM.street - 0.2;
+// Quiet dots are a hint of what is there, and keep well apart so as not to compete.
+const DOT_ROOM = 30;
+const AREA_PER_LEADER = 24_000;
 const LABEL_GAP = 3;
 const COMPASS = [0, 180, 90, 270, 45, 225, 135, 315];
 const THUMB_REACH = 22;
@@ -42,12 +43,13 @@ function labelShapes({ x, y, width: size }, width) {
 }
 
 /** Each method adds one pin if there is room for it, so the order of the calls is the order of importance. */
-function createLayout({ camera, frame, labelWidth }) {
+function createLayout({ camera, frame, labelWidth, covered = [] }) {
   const space = createSpace();
   const pins = [];
   let markers = 0;
   const isWhole = (shape) =>
-    isInFrame(shape, { width: frame.width - shape.width, height: frame.height - shape.height });
+    isInFrame(shape, { width: frame.width - shape.width, height: frame.height - shape.height }) &&
+    !covered.some((cover) => clash(shape, cover));
   const add = (pin) => {
     pins.push(pin);
     return pin;
@@ -85,18 +87,14 @@ function createLayout({ camera, frame, labelWidth }) {
       const shape = space.claim(shapes.filter(isWhole));
       if (shape) add(roomPin(ring, shape, camera));
     },
-    me(position) {
-      const shape = disc(toScreen(camera, position), ME_SIZE);
-      // It only keeps labels away: standing at a place must not hide that place.
-      space.take({ ...shape, width: 1, height: 1 });
-      add(mePin(position, shape));
-    },
+    me: (position) => space.take(add(mePin(position, pins, camera)).shape),
   };
 }
 
 /**
  * Decides all that a map shows, for both platforms: `{pins, rings}`.
  * `labelWidth(text)` measures a name, `me` is the user's own position, and the place `chosenId` is always drawn.
+ * Labels keep out of the shapes in `covered`, where buttons float.
  */
 export function buildScene(input) {
   const { camera, frame, me } = input;
@@ -105,8 +103,9 @@ export function buildScene(input) {
   const spots = spotsInView(input);
   const isProminent = ({ place, chosen }) => place.trendScore > 0 || chosen || isFullZoom(camera);
   const prominent = spots.filter(isProminent);
-  const leaderCount = isFullZoom(camera) ? 0 : Math.ceil((frame.width * frame.height) / AREA_PER_LEADER);
-  const groups = groupSpots(prominent, prominent.slice(0, leaderCount), camera);
+  const leaderCount = Math.ceil((frame.width * frame.height) / AREA_PER_LEADER);
+  // At full zoom a leader would hide its neighbours for good, so there it joins their cluster.
+  const groups = groupSpots(prominent, isFullZoom(camera) ? [] : prominent.slice(0, leaderCount), camera);
 
   const crowdedOut = [];
   const placeAll = (some) =>
@@ -116,15 +115,18 @@ export function buildScene(input) {
       return pin ?? [];
     });
 
-  const leading = placeAll(groups.slice(0, leaderCount));
+  const leading = placeAll(groups.slice(0, leaderCount).map((group) => ({ ...group, leading: true })));
   leading.forEach(layout.label);
   const others = placeAll(groups.slice(leaderCount));
   if (me) layout.me(me);
   rings.forEach(layout.roomTag);
-  others.forEach(layout.label);
+  // From afar, a name on everything would drown the leaders' names.
+  const isClose = camera.zoom >= CLOSE_FROM_ZOOM;
+  const named = others.filter(({ places }) => places.length === 1);
+  (isClose ? named : named.slice(0, leaderCount / 2)).forEach(layout.label);
 
   const quiet = camera.zoom >= DOTS_FROM_ZOOM ? spots.filter((spot) => !isProminent(spot)) : [];
-  if (camera.zoom >= QUIET_ICONS_FROM_ZOOM) {
+  if (isClose) {
     placeAll(quiet.map((spot) => groupOf([spot]))).forEach(layout.label);
   } else {
     crowdedOut.push(...quiet);

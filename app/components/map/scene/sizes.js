@@ -1,6 +1,6 @@
 // Diameters in points. A marker takes the next size each time its score doubles, so a few cached pictures serve all.
-const PLACE_SIZES = [26, 26, 30, 34, 38, 44, 50, 56];
-const CLUSTER_SIZES = [30, 30, 30, 32, 34, 38, 42, 48, 54, 60];
+const PLACE_SIZES = [24, 24, 28, 32, 38, 44, 52, 58];
+const CLUSTER_SIZES = [26, 26, 26, 28, 30, 34, 38, 46, 54, 60];
 const BUSY_SCORE = 8;
 
 const QUIET_SIZE = 22;

@@ -1,12 +1,13 @@
 import { cellCentre } from '@hereabouts/core/cells';
+import { CHECK_IN_RADIUS_M } from '@hereabouts/core/limits';
 import { ZOOM, cameraToFit, fromScreen, toScreen } from './camera';
-import { groupOf, groupSpots } from './groups';
+import { groupSpots } from './groups';
 import { groupPin, mePin, shortCount } from './pins';
-import { ME_SIZE } from './sizes';
+import { boundsAround } from './rings';
 import { disc } from './space';
 
 const VISITS_ZOOM = 13;
-const VISIT_SIZE = 32;
+const STILL_SIZE = 32;
 const INSET = 44;
 
 /** Where someone has checked in, from `[{cell, places}]`: a count at the centre of each cell, never a place itself. */
@@ -19,18 +20,24 @@ export function visitsScene(cells, frame) {
     return {
       key: `visits:${group.spots[0].place.id}`,
       ...fromScreen(camera, group),
-      shape: disc(group, VISIT_SIZE),
+      shape: disc(group, STILL_SIZE),
       layer: 1,
-      look: { kind: 'cluster', size: VISIT_SIZE, count },
+      look: { kind: 'cluster', size: STILL_SIZE, filled: true, count },
     };
   });
   return { camera, pins };
 }
 
-/** A place and, if it is known, the user's own position, both in view. */
+/** A place, the circle within which one may check in there, and the user's own position if it is known. */
 export function approachScene(place, me, frame) {
-  const camera = cameraToFit(me ? [place, me] : [place], frame, { inset: INSET, mostZoom: ZOOM.street });
-  const group = groupOf([{ place, chosen: true, ...toScreen(camera, place) }]);
-  const pins = [groupPin(group, disc(group, group.size), camera)];
-  return { camera, pins: me ? [...pins, mePin(me, disc(toScreen(camera, me), ME_SIZE))] : pins };
+  const bounds = boundsAround(place, CHECK_IN_RADIUS_M);
+  const inView = [bounds.northEast, bounds.southWest, ...(me ? [me] : [])];
+  const camera = cameraToFit(inView, frame, { inset: INSET / 2, mostZoom: ZOOM.street });
+  const spot = { place, chosen: true, ...toScreen(camera, place) };
+  const pins = [groupPin({ spots: [spot], size: STILL_SIZE }, disc(spot, STILL_SIZE), camera)];
+  return {
+    camera,
+    pins: me ? [...pins, mePin(me, pins, camera)] : pins,
+    rings: [{ key: 'reach', look: { kind: 'reach' }, ...bounds }],
+  };
 }

@@ -1,0 +1,50 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import CategoryFilter from './CategoryFilter';
+
+/** How much of the map's top the bar covers. */
+export function useTopBarHeight() {
+  const { size, space } = useTheme();
+  return useSafeAreaInsets().top + space.sm + size.target + space.xs + size.target;
+}
+
+/** Floats over the top of a map: a row of `children`, and under it the category filter unless `bare`. */
+export default function MapTopBar({ bare, children }) {
+  const styles = useStyles();
+  const { map, space } = useTheme();
+  const { top } = useSafeAreaInsets();
+  // The map fades out under the bar, so that its names never peep between the controls or into the status bar.
+  const haze = ['F2', 'CC', '00'].map((alpha) => map.land + alpha);
+  return (
+    <View style={[styles.bar, { paddingTop: top + space.sm }]}>
+      {!bare && (
+        <LinearGradient colors={haze} locations={[0, 0.72, 1]} style={[StyleSheet.absoluteFill, styles.haze]} />
+      )}
+      <View style={styles.row}>{children}</View>
+      {!bare && <CategoryFilter />}
+    </View>
+  );
+}
+
+/** The look of a control that floats over a map, and of a search box that does. */
+export const useFloatingStyle = () => useStyles().floating;
+export const useSearchBoxStyle = () => [useFloatingStyle(), useStyles().searchBox];
+
+const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
+  // It comes first for screen readers, and is drawn last.
+  bar: { position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  haze: { bottom: -space.xl, pointerEvents: 'none' },
+  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md, pointerEvents: 'box-none' },
+  searchBox: {
+    flex: 1,
+    height: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: 14,
+    borderRadius: radius.pill,
+  },
+  floating: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.bar, boxShadow: shadows.card },
+}));

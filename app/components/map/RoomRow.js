@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { useRoomLabel } from '../../hooks/useRoomLabel';
+import { makeStyles } from '../../hooks/useTheme';
+import { counted } from '../../utils/placeWords';
+import Card from '../Card';
+import Icon from '../Icon';
+import Text from '../Text';
+
+/** A heat ring as a row of a list. */
+export default function RoomRow({ room, onPress }) {
+  const styles = useStyles();
+  const name = useRoomLabel(room.id);
+  const title = name ? `${name} chat` : 'Area chat';
+  const activity = `${counted(room.memberCount, 'member')} · ${counted(room.messagesLastHour, 'message')} this hour`;
+  return (
+    <Card label={`${title}, ${activity}`} onPress={() => onPress(room)} style={styles.row}>
+      <View style={styles.ring}>
+        <Icon name="chatbubble" size={18} style={styles.bubble} />
+      </View>
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {activity}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ map, radius, size, space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, boxShadow: 'none' },
+  ring: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: map.ring,
+  },
+  bubble: { color: map.ringText },
+  words: { flex: 1, gap: 2 },
+}));

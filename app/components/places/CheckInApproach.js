@@ -1,0 +1,77 @@
+import { useCallback } from 'react';
+import { ActivityIndicator, View, useWindowDimensions } from 'react-native';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { checkInDistance } from '../../utils/checkInObstacle';
+import Card from '../Card';
+import Icon from '../Icon';
+import Text from '../Text';
+import StillMap from '../map/StillMap';
+import { approachScene } from '../map/scene/stills';
+
+const OBSTACLE_ICONS = { too_far: 'walk', too_soon: 'time', rough: 'locate' };
+
+function verdictOf({ obstacle, failure, distanceM }) {
+  if (obstacle) return { ...obstacle, icon: OBSTACLE_ICONS[obstacle.code], tone: 'streak' };
+  if (failure)
+    return { icon: 'alert-circle', tone: 'danger', title: "You're not checked in yet", message: failure.message };
+  if (distanceM === undefined) return { title: 'Finding where you are…' };
+  return {
+    icon: 'checkmark-circle',
+    tone: 'success',
+    title: "You're close enough",
+    message: 'It adds to the score here. Nobody is told that it was you.',
+  };
+}
+
+/** The place, how far the user is from it, and whether that will do. `attempt` comes from `useCheckIn`. */
+export default function CheckInApproach({ place, attempt, showsVerdict }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { fix, distanceM } = attempt;
+  const { icon, tone, title, message } = verdictOf(attempt);
+  const compose = useCallback((frame) => approachScene(place, fix, frame), [place, fix]);
+  const height = Math.round(useWindowDimensions().height * 0.62) - 220;
+
+  return (
+    <Card style={styles.card}>
+      <StillMap label={`Map of ${place.name} and you`} compose={compose} style={[styles.map, { height }]} />
+      <View style={styles.names}>
+        <Text variant="title" style={styles.words}>
+          {place.name}
+        </Text>
+        {distanceM !== undefined && (
+          <Text variant="title" tone="accentText">
+            {checkInDistance(distanceM)}
+          </Text>
+        )}
+      </View>
+      {showsVerdict && (
+        <View role="status" aria-live="polite" style={styles.verdict}>
+          {icon ? (
+            <Icon name={icon} size={24} tone={tone} />
+          ) : (
+            <ActivityIndicator aria-hidden color={colors.accentText} />
+          )}
+          <View style={styles.words}>
+            <Text variant="strong">{title}</Text>
+            {message ? <Text tone="secondary">{message}</Text> : null}
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  card: { gap: space.md, padding: space.sm, borderRadius: radius.xl },
+  map: { minHeight: 130, borderRadius: radius.card },
+  names: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.md, paddingVertical: space.xs },
+  verdict: {
+    flexDirection: 'row',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.well,
+  },
+  words: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,46 @@
+import { MINUTE } from '@hereabouts/core/time';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { makeStyles } from '../../hooks/useTheme';
+import { locationNeed, usePosition } from '../../stores/position';
+import { useSession } from '../../stores/session';
+import { comeBackWords } from '../../utils/checkInObstacle';
+import Button from '../Button';
+import StandHereButton from '../StandHereButton';
+import Text from '../Text';
+import ActionBar from './ActionBar';
+
+/** Place detail's main action. Distance never disables it: the next screen measures, and says how far there is to go. */
+export default function CheckInBar({ place, nextCheckInAt }) {
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const now = useNow(MINUTE);
+  const suspended = useSession((session) => session.suspended);
+  const refused = usePosition(locationNeed) === 'permission';
+  const standing = usePosition(({ pretend }) => pretend?.lat === place.lat && pretend?.lon === place.lon);
+  return (
+    <ActionBar>
+      {nextCheckInAt > now && (
+        <Text variant="caption" tone="secondary" centred>
+          {comeBackWords(nextCheckInAt, now)}
+        </Text>
+      )}
+      <View style={styles.buttons}>
+        {!standing && <StandHereButton at={place} />}
+        <Button
+          icon="location"
+          title="Check in"
+          disabled={suspended || refused}
+          onPress={() => navigate('CheckIn', { placeId: place.id })}
+          style={styles.main}
+        />
+      </View>
+    </ActionBar>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  main: { flex: 1, paddingHorizontal: space.md },
+}));

@@ -1,0 +1,62 @@
+import { POINTS } from '@hereabouts/core/points';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { makeStyles } from '../../hooks/useTheme';
+import Card from '../Card';
+import Gradient from '../Gradient';
+import Icon from '../Icon';
+import SectionLabel from '../SectionLabel';
+import Text from '../Text';
+import BadgeProgress from '../profile/BadgeProgress';
+import PlaceCard from './PlaceCard';
+
+/** What a check-in earned, from the server's reply. */
+export default function CheckInReward({ place, earned: { pointsAwarded, badges } }) {
+  const styles = useStyles();
+  const bonus = pointsAwarded - POINTS.checkIn;
+  // Streaks are about posts, so a check-in never moves them.
+  const moved = badges.filter(({ code }) => !code.startsWith('streak'));
+  useEffect(() => AccessibilityInfo.announceForAccessibility(`Checked in. ${pointsAwarded} points.`), [pointsAwarded]);
+
+  return (
+    <>
+      <View style={styles.cheer}>
+        <Animated.View entering={ZoomIn.duration(260)} style={styles.seal}>
+          <Gradient style={styles.fill} />
+          <Icon name="checkmark" size={44} tone="onAccent" />
+        </Animated.View>
+        <Text role="heading" variant="heading" centred>
+          You're checked in
+        </Text>
+        <Text variant="display" tone="accentText" centred>{`+${pointsAwarded} points`}</Text>
+        {bonus > 0 && (
+          <Text tone="secondary" centred>{`${POINTS.checkIn} for checking in, and ${bonus} for a first visit`}</Text>
+        )}
+      </View>
+      <PlaceCard place={place} />
+      {moved.length > 0 && (
+        <Card style={styles.badges}>
+          <SectionLabel>Badge progress</SectionLabel>
+          <BadgeProgress badges={moved} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadows, space }) => ({
+  cheer: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  seal: {
+    width: 80,
+    height: 80,
+    marginBottom: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+    boxShadow: shadows.glow,
+  },
+  fill: { borderRadius: radius.pill },
+  badges: { gap: space.md, boxShadow: 'none' },
+}));

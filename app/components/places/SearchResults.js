@@ -1,0 +1,67 @@
+import { SEARCH_RADIUS_M } from '@hereabouts/core/limits';
+import { searchPlaces } from '@hereabouts/core/wire/places';
+import { FlashList } from '@shopify/flash-list';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { useKnownPlaces } from '../../hooks/useKnownPlaces';
+import { makeStyles } from '../../hooks/useTheme';
+import { placesQuery } from '../../services/places';
+import EmptyState from '../EmptyState';
+import ErrorState from '../ErrorState';
+import LoadingState from '../LoadingState';
+import MapCredit from '../map/MapCredit';
+import PlaceCard from './PlaceCard';
+
+const TYPING_PAUSE_MS = 220;
+
+function useAfterPause(value) {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return settled;
+}
+
+/** The places around a cell whose names hold `text`, searched for as it is typed. */
+export default function SearchResults({ text, cell, onChoose, style }) {
+  const styles = useStyles();
+  const paddingBottom = useBottomSpace();
+  const q = useAfterPause(text);
+  const known = useKnownPlaces();
+  const { data, error, isPlaceholderData, refetch } = useQuery({
+    ...placesQuery(searchPlaces, { q, cell }),
+    enabled: Boolean(cell),
+    placeholderData: keepPreviousData,
+  });
+  const places = data?.ids.flatMap((id) => known.get(id)?.place ?? []) ?? [];
+
+  function whyEmpty() {
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (!data || isPlaceholderData || q !== text) return <LoadingState label="Searching" />;
+    const title = `No place by that name within ${SEARCH_RADIUS_M / 1000} km`;
+    return <EmptyState emoji="🔎" title={title} message="Try part of the name, or move the map." />;
+  }
+
+  return (
+    <View testID="search results" style={[styles.results, style]}>
+      <FlashList
+        data={places}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
+        ListEmptyComponent={whyEmpty()}
+        ListFooterComponent={places.length > 0 && <MapCredit style={styles.row} />}
+        renderItem={({ item }) => <PlaceCard place={item} onPress={onChoose} style={styles.row} />}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  results: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.page },
+  row: { marginHorizontal: space.md, marginBottom: space.sm },
+}));

@@ -1,0 +1,67 @@
+import { TREND_WEIGHTS, VISITORS_FOR_CHART } from '@hereabouts/core/trend';
+import { View } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import { counted } from '../../utils/placeWords';
+import Card from '../Card';
+import Text from '../Text';
+import Direction from './Direction';
+import HourlyChart from './HourlyChart';
+
+const PARTS = [
+  ['checkins3h', 'check-in', 'in the last 3 hours'],
+  ['checkins24h', 'check-in', 'in the last 24 hours'],
+  ['posts24h', 'post', 'in the last 24 hours'],
+];
+
+/** What a place's score is made of, in plain words, and the day's check-ins once there are enough to name nobody. */
+export default function TrendStory({ detail }) {
+  const styles = useStyles();
+  if (detail.trendScore === 0) {
+    return (
+      <Card style={styles.quiet}>
+        <Text variant="strong">Quiet right now</Text>
+        <Text tone="secondary">
+          Nobody has checked in or posted in the last 24 hours. One check-in puts it on the map.
+        </Text>
+      </Card>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Text role="heading" aria-level={2} variant="strong" style={styles.words}>
+          Why it's trending
+        </Text>
+        <Direction direction={detail.direction} />
+      </View>
+      {detail.hourlyCheckins && <HourlyChart counts={detail.hourlyCheckins} />}
+      <View style={styles.parts}>
+        {PARTS.map(([part, noun, period]) => (
+          <View key={part} accessible style={styles.row}>
+            <Text tone="secondary" style={styles.words}>
+              <Text variant="label">{counted(detail[part], noun)}</Text> {period}
+            </Text>
+            <Text
+              variant="label"
+              tone={detail[part] > 0 ? 'accentText' : 'faint'}
+            >{`+${detail[part] * TREND_WEIGHTS[part]}`}</Text>
+          </View>
+        ))}
+      </View>
+      {!detail.hourlyCheckins && (
+        <Text variant="caption" tone="faint">
+          {`The hourly chart appears once ${VISITORS_FOR_CHART} different people have checked in, so that it points to nobody.`}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { gap: space.md, boxShadow: 'none' },
+  quiet: { gap: space.xs, boxShadow: 'none' },
+  parts: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+}));

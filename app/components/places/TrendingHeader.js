@@ -1,0 +1,90 @@
+import { metresBetween } from '@hereabouts/core/distance';
+import { CHECK_IN_RADIUS_M } from '@hereabouts/core/limits';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useNearbyPlaces } from '../../hooks/useNearbyPlaces';
+import { useRoomLabel } from '../../hooks/useRoomLabel';
+import { makeStyles } from '../../hooks/useTheme';
+import { useNetwork } from '../../stores/network';
+import { usePosition } from '../../stores/position';
+import Button from '../Button';
+import Icon from '../Icon';
+import Tappable from '../Tappable';
+import Text from '../Text';
+
+export const HEADER_HEIGHT = 72;
+
+/** Offers the places that the user is close enough to check in at, if there are any. */
+function CheckInShortcut({ onList }) {
+  const navigation = useNavigation();
+  const position = usePosition((state) => state.position);
+  const inReach = useNearbyPlaces().places.filter(
+    (place) => position && metresBetween(position, place) <= CHECK_IN_RADIUS_M,
+  );
+  if (inReach.length === 0) return null;
+
+  const onPlace = ({ id }) => navigation.navigate('CheckIn', { placeId: id });
+  const choose = () => onList({ title: 'Where are you?', places: inReach, onPlace });
+  return <Button compact icon="location" title="Check in" label="Check in nearby" onPress={choose} />;
+}
+
+/** The sheet's handle. Pressing it raises or lowers the sheet, for those who cannot drag. */
+export default function TrendingHeader({ cell, raised, onToggle, onList }) {
+  const styles = useStyles();
+  const area = useRoomLabel(cell);
+  const offline = useNetwork((network) => network.offline);
+  const status = `${offline ? 'Last seen' : 'Live'} around ${area ?? 'here'}`;
+  return (
+    <View style={styles.header}>
+      <View style={styles.grip} />
+      <Tappable
+        label={`Trending now. ${status}`}
+        aria-expanded={raised}
+        pressedScale={1}
+        onPress={onToggle}
+        style={styles.words}
+      >
+        <View style={styles.line}>
+          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.shrink}>
+            Trending now
+          </Text>
+          <Icon name={raised ? 'chevron-down' : 'chevron-up'} size={16} tone="faint" />
+        </View>
+        <View style={styles.line}>
+          {!offline && <View style={styles.liveDot} />}
+          <Text variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.shrink}>
+            {status}
+          </Text>
+        </View>
+      </Tappable>
+      <CheckInShortcut onList={onList} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  header: {
+    height: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: 10,
+    paddingLeft: 20,
+    paddingRight: space.md,
+  },
+  grip: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    width: 36,
+    height: 4,
+    marginLeft: -18,
+    borderRadius: radius.pill,
+    backgroundColor: colors.faint,
+    opacity: 0.4,
+  },
+  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrink: { flexShrink: 1 },
+  liveDot: { width: 7, height: 7, borderRadius: radius.pill, backgroundColor: colors.success },
+}));

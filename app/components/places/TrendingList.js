@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useNearbyPlaces } from '../../hooks/useNearbyPlaces';
+import { useSteadyOrder } from '../../hooks/useSteadyOrder';
+import { makeStyles } from '../../hooks/useTheme';
+import { locationNeed, usePosition } from '../../stores/position';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import ErrorState from '../ErrorState';
+import LoadingState from '../LoadingState';
+import LocationPrompt from '../LocationPrompt';
+import SectionLabel from '../SectionLabel';
+import PlaceCard from './PlaceCard';
+import RetryLine from './RetryLine';
+
+const NEARBY_PAGE = 10;
+// Reanimated skips it when the system asks for reduced motion.
+const GLIDE = LinearTransition.duration(280);
+
+function Rows({ label, places, ranked, onPress }) {
+  const styles = useStyles();
+  const [shown, handlers] = useSteadyOrder(places);
+  return (
+    <View role="list" aria-label={label} style={styles.rows} {...handlers}>
+      {shown.map((place, index) => (
+        <Animated.View key={place.id} role="listitem" layout={GLIDE}>
+          <PlaceCard place={place} rank={ranked ? index + 1 : undefined} onPress={onPress} />
+        </Animated.View>
+      ))}
+    </View>
+  );
+}
+
+function Nearby({ map: { cell, category, trending, openPlace } }) {
+  const styles = useStyles();
+  const [count, setCount] = useState(NEARBY_PAGE);
+  const others = useNearbyPlaces({ cell, category }).places.filter(({ id }) => !trending.some((top) => top.id === id));
+  if (others.length === 0) return null;
+  return (
+    <>
+      <SectionLabel style={styles.section}>Nearby</SectionLabel>
+      <Rows key={category} label="Nearby" places={others.slice(0, count)} onPress={openPlace} />
+      {others.length > count && (
+        <Button compact kind="plain" title="Show more" onPress={() => setCount(count + 2 * NEARBY_PAGE)} />
+      )}
+    </>
+  );
+}
+
+function Trending({ map: { trending, category, loading, error, retry, openPlace } }) {
+  if (trending.length > 0) {
+    return (
+      <>
+        {error && <RetryLine error={error} onRetry={retry} />}
+        <Rows key={category} ranked label="Trending" places={trending} onPress={openPlace} />
+      </>
+    );
+  }
+  if (error) return <ErrorState compact error={error} onRetry={retry} />;
+  if (loading) return <LoadingState compact label="Loading what is trending" />;
+  return <EmptyState compact title="Nothing trending here yet — be the first to check in" />;
+}
+
+/** The top 20 around the map's middle, and under them the other places nearby. */
+export default function TrendingList({ map }) {
+  const styles = useStyles();
+  // The first fix takes a moment, and the list should not shift when it comes.
+  const waiting = usePosition(locationNeed) === 'waiting';
+  return (
+    <View style={styles.list}>
+      {!waiting && <LocationPrompt reason="See what is around you, and check in." />}
+      <Trending map={map} />
+      <Nearby map={map} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  list: { gap: space.sm, paddingHorizontal: space.md },
+  rows: { gap: space.sm },
+  section: { marginTop: space.sm, marginLeft: space.sm },
+}));

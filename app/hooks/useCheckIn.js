@@ -1,0 +1,62 @@
+import { metresBetween } from '@hereabouts/core/distance';
+import { SECOND } from '@hereabouts/core/time';
+import { checkIn } from '@hereabouts/core/wire/places';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { refreshUser } from '../services/account';
+import { call, unlessApiError } from '../services/api';
+import { placeKey, rememberDetail } from '../services/places';
+import { freshFix } from '../services/position';
+import { queryClient } from '../services/queryClient';
+import { nextStamp } from '../stores/places';
+import { usePosition } from '../stores/position';
+import { checkInObstacle, isTooRough } from '../utils/checkInObstacle';
+import { useNow } from './useNow';
+
+const FIX_GOOD_FOR = 20 * SECOND;
+
+async function send(place, fixQuery) {
+  // Someone who opened the screen and then walked on is measured again.
+  const { lat, lon, accuracy } = await queryClient.fetchQuery({ ...fixQuery, staleTime: FIX_GOOD_FOR });
+  if (isTooRough({ accuracy })) return null;
+  const stamp = nextStamp();
+  const reply = await call(checkIn, { body: { placeId: place.id, lat, lon } });
+  rememberDetail(reply.place, stamp);
+  queryClient.setQueryData(placeKey(place.id), reply.place);
+  // Points, badges, ranks and visits have all changed.
+  queryClient.invalidateQueries({ refetchType: 'none' });
+  refreshUser().catch(unlessApiError);
+  return reply;
+}
+
+/** A check-in at a place, from the fresh fix to the server's answer. `detail` may still be on its way. */
+export function useCheckIn(place, detail) {
+  const now = useNow(10 * SECOND);
+  const permission = usePosition((state) => state.permission);
+  const approximate = usePosition((state) => state.approximate);
+  const pretend = usePosition((state) => state.pretend);
+  const fixQuery = { queryKey: ['fix', permission, approximate, pretend], queryFn: () => freshFix(), gcTime: 0 };
+  const sending = useMutation({ mutationFn: () => send(place, fixQuery) });
+  const locating = useQuery({ ...fixQuery, staleTime: 0, enabled: permission === 'granted' && sending.isIdle });
+
+  const fix = locating.isError ? undefined : locating.data;
+  const refusal = sending.error?.details ?? {};
+  const rough = Boolean(fix) && (approximate || isTooRough(fix));
+  const distanceM = fix && !rough ? metresBetween(fix, place) : undefined;
+  const retryAt = refusal.retryAt ? Date.parse(refusal.retryAt) : detail?.nextCheckInAt;
+  const isExplained = sending.error?.code === 'too_far' || sending.error?.code === 'too_soon';
+
+  return {
+    fix: rough ? undefined : fix,
+    distanceM,
+    obstacle: checkInObstacle({ distanceM, rough, retryAt, now }),
+    failure: locating.error ?? (isExplained ? null : sending.error),
+    locating: locating.isFetching,
+    sending: sending.isPending,
+    earned: sending.data,
+    confirm: () => sending.mutate(),
+    measureAgain() {
+      sending.reset();
+      locating.refetch();
+    },
+  };
+}

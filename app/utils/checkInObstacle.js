@@ -1,0 +1,45 @@
+import { CHECK_IN_RADIUS_M } from '@hereabouts/core/limits';
+import { HOUR, MINUTE } from '@hereabouts/core/time';
+import dayjs from 'dayjs';
+import { distanceWords } from './placeWords';
+
+/** To the metre near the limit, and rounded up, so that a refusal never reads "150 m". */
+export function checkInDistance(metres) {
+  const isBorderline = Math.abs(metres - CHECK_IN_RADIUS_M) < 10;
+  return isBorderline ? `${Math.ceil(metres)} m` : distanceWords(metres);
+}
+
+function waitWords(ms) {
+  const minutes = Math.ceil(ms / MINUTE);
+  const perHour = HOUR / MINUTE;
+  const [hours, rest] = [Math.floor(minutes / perHour), minutes % perHour];
+  return [hours > 0 && `${hours} h`, rest > 0 && `${rest} min`].filter(Boolean).join(' ');
+}
+
+export const comeBackWords = (retryAt, now) =>
+  `You can check in again at ${dayjs(retryAt).format('HH:mm')}, in ${waitWords(retryAt - now)}.`;
+
+/** A fix that could be out by more than the limit says nothing about whether someone is within it. */
+export const isTooRough = ({ accuracy }) => accuracy > CHECK_IN_RADIUS_M;
+
+/** Why a check-in would be refused, as `{code, title, message}`, or null if it may go ahead. The server still decides. */
+export function checkInObstacle({ distanceM, rough, retryAt, now }) {
+  if (retryAt > now) {
+    return { code: 'too_soon', title: "You've already checked in here", message: comeBackWords(retryAt, now) };
+  }
+  if (rough) {
+    return {
+      code: 'rough',
+      title: 'Precise location is needed',
+      message: `Your position is too rough to tell whether you are within ${CHECK_IN_RADIUS_M} m. Allow precise location, or step outside for a better signal.`,
+    };
+  }
+  if (distanceM > CHECK_IN_RADIUS_M) {
+    return {
+      code: 'too_far',
+      title: "You're too far to check in",
+      message: `You are ${checkInDistance(distanceM)} away. Get within ${CHECK_IN_RADIUS_M} m and try again.`,
+    };
+  }
+  return null;
+}
