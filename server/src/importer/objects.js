@@ -2,9 +2,12 @@ import { stat } from 'node:fs/promises';
 import { detectFormat } from './formats/detect.js';
 import { listOf, objectFromFeature, tagsFrom } from './geojson.js';
 import { createNodeIndex } from './node-index.js';
-import { addPath, emptyOutline, pointAt } from './outline.js';
+import { addPath, boxOf, emptyOutline, pointAt } from './outline.js';
 
 const pointOf = (position) => pointAt(position?.lon, position?.lat);
+
+const cornersOf = ({ minlon, minlat, maxlon, maxlat }) =>
+  [pointAt(minlon, minlat), pointAt(maxlon, maxlat)].filter(Boolean);
 
 /** Where Overpass says that an object is, when it was asked for `center` or `bb` in place of the shape. */
 const centreOf = ({ center, bounds }) =>
@@ -16,7 +19,7 @@ const sourceIdOf = ({ type, id }) => (/^[1-9]\d{0,15}$/.test(id) ? `${type}/${id
 
 /**
  * Reads a map file of any format, and calls `onObject({sourceId, tags, outline})` for each tagged object that
- * `isWanted(tags)`. Gives the format's name and how many objects the file holds.
+ * `isWanted(tags)`. Gives the format's name, how many objects the file holds, and the `bounds` that it declares.
  *
  * The file is read twice, nodes and relations first and then ways, so that its order does not matter and only the
  * nodes' positions have to be held.
@@ -27,6 +30,7 @@ export async function readObjects(path, { isWanted, onObject, onProgress }) {
   const nodes = createNodeIndex();
   const relations = [];
   const memberWays = new Map();
+  const bounds = boxOf([]);
   const counts = { node: 0, way: 0, relation: 0, Feature: 0 };
 
   function wantedTags(element) {
@@ -59,6 +63,7 @@ export async function readObjects(path, { isWanted, onObject, onProgress }) {
     if (Object.hasOwn(counts, element.type)) counts[element.type]++;
     if (element.type === 'node') takeNode(element);
     else if (element.type === 'relation') holdRelation(element);
+    else if (element.type === 'bounds') boxOf(cornersOf(element), bounds);
     else if (element.type === 'Feature') {
       const object = objectFromFeature(element);
       if (isWanted(object.tags)) onObject(object);
@@ -94,6 +99,7 @@ export async function readObjects(path, { isWanted, onObject, onProgress }) {
   relations.forEach(takeRelation);
 
   return {
+    bounds,
     format: format !== 'JSON' ? format : counts.Feature ? 'GeoJSON' : 'Overpass JSON',
     objects: counts.node + counts.way + counts.relation + counts.Feature,
   };

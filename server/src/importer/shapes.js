@@ -9,20 +9,18 @@ export const isRing = (path) => path.length > 3 && samePoint(path[0], path.at(-1
 
 export const isInside = (point, polygon) => pointInPolygon(point, polygon) === true;
 
-/** In square degrees, and positive for a ring that runs anticlockwise. */
-export function signedArea(ring) {
+/** In square degrees. */
+function areaOf(ring) {
   const [x, y] = ring[0];
   let twice = 0;
   for (let i = 1; i < ring.length; i++) {
     twice += (ring[i - 1][0] - x) * (ring[i][1] - y) - (ring[i][0] - x) * (ring[i - 1][1] - y);
   }
-  return twice / 2;
+  return Math.abs(twice) / 2;
 }
 
-const areaOf = (ring) => Math.abs(signedArea(ring));
-
-/** Joins paths that share an end into the longest that they make. A `directed` path is never turned round. */
-export function joinPaths(paths, { directed = false } = {}) {
+/** Joins paths that share an end into the longest that they make. */
+export function joinPaths(paths) {
   if (paths.length < 2) return paths;
   const loose = new Set(paths.filter((path) => !isRing(path)));
   const byEnd = new Map();
@@ -30,12 +28,10 @@ export function joinPaths(paths, { directed = false } = {}) {
     for (const end of [String(path[0]), String(path.at(-1))]) byEnd.set(end, [...(byEnd.get(end) ?? []), path]);
   }
 
-  function extend(chain, forwards) {
+  function extend(chain) {
     while (!isRing(chain)) {
       const tip = chain.at(-1);
-      const next = byEnd
-        .get(String(tip))
-        .find((path) => loose.has(path) && (!directed || samePoint(tip, path.at(forwards ? 0 : -1))));
+      const next = byEnd.get(String(tip)).find((path) => loose.has(path));
       if (!next) break;
       loose.delete(next);
       for (const point of (samePoint(tip, next[0]) ? next : next.toReversed()).slice(1)) chain.push(point);
@@ -46,7 +42,7 @@ export function joinPaths(paths, { directed = false } = {}) {
   const joined = paths.filter(isRing);
   for (const path of loose) {
     loose.delete(path);
-    joined.push(extend(extend([...path], true).reverse(), false).reverse());
+    joined.push(extend(extend([...path]).reverse()));
   }
   return joined;
 }

@@ -20,7 +20,7 @@ function onProgress(stage, fraction) {
 async function readFile(path) {
   const catalogue = createCatalogue();
   const drawing = createDrawing();
-  const { format, objects } = await readObjects(path, {
+  const { format, objects, bounds } = await readObjects(path, {
     isWanted: (tags) => drawing.wants(tags) || catalogue.wants(tags),
     onObject(object) {
       if (catalogue.wants(object.tags)) catalogue.add(object);
@@ -29,7 +29,7 @@ async function readFile(path) {
     onProgress,
   });
   if (objects === 0) throw new OperatorError('it holds no map objects.');
-  return { format, objects, ...catalogue.finish(), ...drawing.finish() };
+  return { format, objects, ...catalogue.finish(), ...drawing.finish(bounds) };
 }
 
 async function handOver(table, rows, total) {

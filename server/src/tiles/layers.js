@@ -7,7 +7,7 @@ const label = (kind, minZoom) => style('labels', 'point', minZoom, { kind, named
 export const WATER = style('water', 'area', 4);
 export const SHORE = style('waterways', 'line', 8);
 const PARK = style('parks', 'area', 9);
-const BUILDING = style('buildings', 'area', MAX_ZOOM);
+export const BUILDING = style('buildings', 'area', MAX_ZOOM);
 
 // By tag, in order of precedence: a café's building in a park is drawn as a building.
 const STYLES = [

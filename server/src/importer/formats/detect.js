@@ -30,7 +30,7 @@ async function firstBytes(path) {
 
 /**
  * Picks a file's reader by its content, because downloads are often misnamed. A reader is
- * `read(path, {onElement, onBytes, only})`: it hands over every element in the shape that Overpass JSON gives it.
+ * `read(path, {onElement, onBytes})`: it hands over every element in the shape that Overpass JSON gives it.
  */
 export async function detectFormat(path) {
   const head = await firstBytes(path);

@@ -25,11 +25,14 @@ function unpack(bytes) {
   throw new OperatorError('its blocks are not packed with zlib. Rewrite it with `osmium cat IN -o OUT.osm.pbf`.');
 }
 
-function checkHeader(bytes) {
-  if (HeaderBlock.read(new Pbf(bytes)).required_features.includes('HistoricalInformation')) {
+function readHeader(bytes) {
+  const { required_features: needs, bbox } = HeaderBlock.read(new Pbf(bytes));
+  if (needs.includes('HistoricalInformation')) {
     throw new OperatorError('it is a history file. Take the present from it with `osmium time-filter`.');
   }
-  return [];
+  if (!bbox) return [];
+  const [minlon, minlat, maxlon, maxlat] = [bbox.left, bbox.bottom, bbox.right, bbox.top].map((side) => side / 1e9);
+  return [{ type: 'bounds', minlon, minlat, maxlon, maxlat }];
 }
 
 // The library's own stream throws outside any promise when a file is cut short, so the blocks are walked here.
@@ -59,7 +62,7 @@ async function* blocksOf(path) {
 export async function readPbf(path, { onElement, onBytes }) {
   for await (const { type, offset, bytes, end } of blocksOf(path)) {
     if (type !== 'OSMHeader' && type !== 'OSMData') throw damaged(`an unknown block at byte ${offset}`);
-    const elements = decode(offset, () => (type === 'OSMData' ? parse(unpack(bytes), {}) : checkHeader(unpack(bytes))));
+    const elements = decode(offset, () => (type === 'OSMData' ? parse(unpack(bytes), {}) : readHeader(unpack(bytes))));
     for (const element of elements) {
       if (element.refs) element.nodes = element.refs;
       onElement(element);

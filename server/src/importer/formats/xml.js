@@ -7,6 +7,9 @@ const ELEMENTS = new Set(['node', 'way', 'relation']);
 
 const positionOf = ({ lat, lon }) => (lat && lon ? { lat: Number(lat), lon: Number(lon) } : null);
 
+const boundsOf = (attributes) =>
+  Object.fromEntries(Object.entries(attributes).map(([side, value]) => [side, Number(value)]));
+
 function checkRoot(name) {
   if (name === 'osmChange') throw new OperatorError('it is a change file. Give the whole extract.');
   if (name !== 'osm') throw notMapData(`it is XML that starts with <${name}>`);
@@ -26,7 +29,7 @@ function addChild(element, name, attributes) {
   } else if (name === 'center') {
     element.center = positionOf(attributes);
   } else if (name === 'bounds') {
-    element.bounds = Object.fromEntries(Object.entries(attributes).map(([side, value]) => [side, Number(value)]));
+    element.bounds = boundsOf(attributes);
   }
 }
 
@@ -39,6 +42,7 @@ export async function readXml(path, { onElement, onBytes }) {
     if (depth++ === 0) checkRoot(name);
     else if (element) addChild(element, name, attributes);
     else if (ELEMENTS.has(name)) element = { type: name, id: Number(attributes.id), ...positionOf(attributes) };
+    else if (name === 'bounds') onElement({ ...boundsOf(attributes), type: name });
     else if (name === 'remark') parser.on('text', checkRemark);
   });
   parser.on('closetag', ({ name, attributes }) => {
