@@ -26,12 +26,14 @@ export function createLive(site) {
   feedTrends(site, hub);
   feedRoomActivity(site, hub);
 
-  function sendHere(userId, frame) {
+  function sendHere(userId, frame, sessionId) {
     let bytes;
-    for (const link of hub.linksOf(userId)) link.write((bytes ??= frameBytes(frame)));
+    for (const link of hub.linksOf(userId)) {
+      if (!sessionId || link.sessionId === sessionId) link.write((bytes ??= frameBytes(frame)));
+    }
   }
 
-  bus.on('user-frame', ({ userId, frame }) => sendHere(userId, frame));
+  bus.on('user-frame', ({ userId, frame, sessionId }) => sendHere(userId, frame, sessionId));
   bus.on('gap', () => hub.links.forEach((link) => link.close(CLOSE_CODES.resync)));
   bus.on('session-ended', ({ sessionId }) => {
     for (const link of hub.links) if (link.sessionId === sessionId) link.close(CLOSE_CODES.signedOut);
@@ -82,8 +84,8 @@ export function createLive(site) {
       upgrade((ws, socket) => adopt(new Link(ws, socket, { sessionId, cell }), user.id, blocked));
     },
 
-    /** Reaches the user's sockets on every server. */
-    sendToUser: (userId, frame) => bus.publish('user-frame', { userId, frame }),
+    /** Reaches the user's sockets on every server: all of them, or those of one session. */
+    sendToUser: (userId, frame, sessionId) => bus.publish('user-frame', { userId, frame, sessionId }),
 
     /** On this server. */
     isInRoom: (userId, cell) => hub.linksOf(userId).some((link) => link.cell === cell),
