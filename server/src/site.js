@@ -21,6 +21,7 @@ import { createTrending } from './places/trending.js';
 import { createTrends } from './places/trends.js';
 import { createPosts } from './posts/posts.js';
 import { createProgress } from './progress/progress.js';
+import { createPush } from './push/push.js';
 import { createReviews } from './reviews/reviews.js';
 import { createBlocks } from './safety/blocks.js';
 import { createModeration } from './safety/moderation.js';
@@ -69,6 +70,7 @@ export async function buildSite(given) {
   site.uploads = createUploads(site);
   site.reviews = createReviews(site);
   site.posts = createPosts(site);
+  site.push = createPush(site);
 
   return site;
 }

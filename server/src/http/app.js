@@ -14,6 +14,7 @@ import { operationsRoutes } from '../operations/routes.js';
 import { placeRoutes } from '../places/routes.js';
 import { postRoutes } from '../posts/routes.js';
 import { progressRoutes } from '../progress/routes.js';
+import { pushRoutes } from '../push/routes.js';
 import { reviewRoutes } from '../reviews/routes.js';
 import { safetyRoutes } from '../safety/routes.js';
 import { tileRoutes } from '../tiles/routes.js';
@@ -36,6 +37,7 @@ const FEATURES = [
   accountRoutes,
   signInRoutes,
   safetyRoutes,
+  pushRoutes,
 
   // Places
   checkinRoutes,

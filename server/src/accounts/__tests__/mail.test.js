@@ -1,25 +1,22 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { after, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
 import { until } from '../../../testing/client.js';
+import { startProcess } from '../../../testing/process.js';
 import { startTestServer } from '../../../testing/server.js';
-import { launch } from '../../../testing/services.js';
 import { beginSignIn, codeIn } from '../../../testing/sign-in.js';
 import { createStorage } from '../../../testing/storage.js';
 import { smtpTransport } from '../sign-in/mailer.js';
 
-const START = fileURLToPath(new URL('../../../bin/start.js', import.meta.url));
 const storage = await createStorage();
 after(() => storage.remove());
 
-async function startProcess(t, env) {
-  const options = { env: { PORT: '0', ...storage.env, ...env } };
-  const running = await launch(process.execPath, [START], /Listening on (\S+)/, options);
+async function startAsOperator(t, env) {
+  const running = await startProcess({ ...storage.env, ...env });
   t.after(() => running.stop());
-  return { url: running.ready[1], output: running.output };
+  return running;
 }
 
 test('the code arrives through a real SMTP server, and a refusal by it is shown', async (t) => {
@@ -63,7 +60,7 @@ test('mail that leaves the machine needs TLS, whatever the URL says', () => {
 });
 
 test('in local mode, with no mail server, the code is printed', async (t) => {
-  const { url, output } = await startProcess(t);
+  const { url, output } = await startAsOperator(t);
   const { page, exchange } = await beginSignIn(url);
   const asked = await page.submit('/auth/email', { email: 'desk@example.com' });
   assert.match(asked.html, /Check the terminal/);
@@ -72,7 +69,7 @@ test('in local mode, with no mail server, the code is printed', async (t) => {
 });
 
 test('a published server never prints a code, and says at its start that nobody can sign in', async (t) => {
-  const { url, output } = await startProcess(t, { PUBLIC_URL: 'https://town.example', TRUST_PROXY: 'loopback' });
+  const { url, output } = await startAsOperator(t, { PUBLIC_URL: 'https://town.example', TRUST_PROXY: 'loopback' });
   await until(() => /Nobody can sign in to this server. Set SMTP_URL/.test(output()));
   const { page } = await beginSignIn(url);
   assert.equal(page.status, 503);

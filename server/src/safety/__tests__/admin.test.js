@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { freshSpot } from '../../../testing/chat.js';
+import { runProgram } from '../../../testing/process.js';
+import { startTestServer } from '../../../testing/server.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+const settings = { PORT: new URL(server.url).port, DATA_DIR: server.config.DATA_DIR };
+const admin = (...words) => runProgram('admin', settings, ...words);
+
+function assertFails({ code, output }, message) {
+  assert.equal(code, 1);
+  assert.match(output, message);
+  assert.doesNotMatch(output, /^\s+at /m);
+}
+
+test('the commands list reports as plain text, and hide, dismiss, suspend and unsuspend', async () => {
+  const spot = freshSpot();
+  const [author, reporter] = [await server.signUp('noisy', spot), await server.signUp('watchful', spot)];
+  const { id } = (await author.post('/posts', { text: 'Buy\n\u001b[2J\u009b\u202enow' })).body;
+  await reporter.post('/reports', { targetType: 'post', targetId: id, reason: 'spam' });
+  const feedLength = async () => (await reporter.get('/feed')).body.posts.length;
+
+  assert.deepEqual((await admin('reports')).output.split('\n'), [
+    `post ${id} by @noisy: visible`,
+    '  1 report since 2027-03-10T12:00:00.000Z: spam',
+    String.raw`  "Buy\n\u001b[2J\u009b\u202enow"`,
+    '',
+  ]);
+  assert.deepEqual(await admin('hide', 'post', id), { code: 0, output: 'The post is hidden. 1 report closed.\n' });
+  assert.equal(await feedLength(), 0);
+  await admin('dismiss', 'post', id);
+  assert.equal(await feedLength(), 1);
+
+  assert.equal((await admin('suspend', '@Noisy')).output, '@noisy is suspended.\n');
+  assert.equal((await author.get('/me')).body.status, 'suspended');
+  await admin('unsuspend', 'noisy');
+  assert.equal((await author.get('/me')).body.status, 'active');
+});
+
+test('a mistake, another secret or a stopped server is named', async () => {
+  assertFails(await admin('banish'), /There is no command banish.*suspend HANDLE/s);
+  assertFails(await admin('hide', 'post'), /Usage: npm run admin -- hide TYPE ID/);
+  assertFails(await admin('suspend', 'nobody'), /The handle nobody was not found/);
+  assertFails(
+    await runProgram('admin', { ...settings, STAFF_SECRET: 'x'.repeat(32) }, 'reports'),
+    /another staff secret/,
+  );
+  await server.stop();
+  assertFails(await admin('reports'), /No server is running at http:\/\/127\.0\.0\.1:\d+/);
+});
