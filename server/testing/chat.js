@@ -38,19 +38,3 @@ export async function chatter(server, spot, cell = spot.cell) {
     },
   };
 }
-
-export async function setBlock(server, blocker, blocked, isBlocked) {
-  const { db, clock, visibility } = server.site;
-  const pair = { blockerId: blocker.id, blockedId: blocked.id };
-  if (isBlocked)
-    await db
-      .insertInto('blocks')
-      .values({ ...pair, createdAt: clock.now() })
-      .execute();
-  else
-    await db
-      .deleteFrom('blocks')
-      .where((eb) => eb.and(pair))
-      .execute();
-  await visibility.blocksChanged(blocker.id, blocked.id);
-}

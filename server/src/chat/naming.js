@@ -6,13 +6,6 @@ export const NAME_REACH_M = 1500;
 
 const WINDS = ['North', 'North-east', 'East', 'South-east', 'South', 'South-west', 'West', 'North-west'];
 
-function windBetween(from, to) {
-  const { north, east } = cellOffset(from, to);
-  // Cells that touch get a wind each. Further out, their width on the ground decides.
-  const width = Math.max(Math.abs(north), Math.abs(east)) > 1 ? 2 * Math.cos(radians(cellCentre(to).lat)) : 1;
-  return WINDS.at(Math.round(Math.atan2(east * width, north) / (Math.PI / 4)));
-}
-
 /** The neighbourhood that a cell is named after: one that lies in it, or else the nearest within reach. */
 export function namesake(cell, neighbourhoods) {
   const centre = cellCentre(cell);
@@ -23,10 +16,14 @@ export function namesake(cell, neighbourhoods) {
   return nearest?.place;
 }
 
-/** "Ribeira" for the cell that holds that point, and "Ribeira North" for one beside it. */
+/** "Ribeira" for the cell that holds that point and "Ribeira North" for one beside it, with how many steps away it is. */
 export function plainName(cell, { name, lat, lon }) {
-  const home = cellAt({ lat, lon });
-  return home === cell ? name : `${name} ${windBetween(home, cell)}`;
+  const { north, east } = cellOffset(cellAt({ lat, lon }), cell);
+  const steps = Math.max(Math.abs(north), Math.abs(east));
+  // Cells that touch get a wind each. Further out, their width on the ground decides.
+  const width = steps > 1 ? 2 * Math.cos(radians(lat)) : 1;
+  const wind = WINDS.at(Math.round(Math.atan2(east * width, north) / (Math.PI / 4)));
+  return { name: steps === 0 ? name : `${name} ${wind}`, steps };
 }
 
 /** These cells and all that touch them. */
@@ -36,12 +33,13 @@ export const withNeighbours = (cells) => [...new Set([...cells, ...cells.flatMap
 export const listedWith = (cells) => withNeighbours(withNeighbours(cells));
 
 /**
- * Adds a number to a plain name that another room in the same list could have. It depends on the map alone, so a room
- * has one label whoever looks. `plainNames` maps every cell of `listedWith([cell])`.
+ * Adds a number to a plain name if another room in the same list could have as good a claim to it. It depends on the map
+ * alone, so a room has one label whoever looks. `plainNames` maps every cell of `listedWith([cell])`.
  */
 export function distinctName(cell, plainNames) {
-  const name = plainNames.get(cell);
-  if (!listedWith([cell]).some((other) => other !== cell && plainNames.get(other) === name)) return name;
+  const { name, steps } = plainNames.get(cell);
+  const others = listedWith([cell]).flatMap((other) => (other === cell ? [] : plainNames.get(other)));
+  if (!others.some((other) => other.name === name && other.steps <= steps)) return name;
   // Fours, not threes, because the grid's width is a multiple of four and it wraps.
   const { row, column } = cellGridPosition(cell);
   return `${name} · ${(row % 4) * 4 + (column % 4) + 1}`;

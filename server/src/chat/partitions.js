@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 import { firstIdAt } from './id-times.js';
 
 const hourOf = (time) => time - (time % HOUR);
-const tableOf = (hour) => sql.raw(`messages_${hour / HOUR}`);
+const nameOf = (hour) => `messages_${hour / HOUR}`;
+const tableOf = (hour) => sql.raw(nameOf(hour));
 
 /**
  * Messages are stored in one table an hour, because a deleted row's bytes stay in its file, even after a vacuum. An
@@ -19,10 +20,14 @@ export function createPartitions({ db }) {
       // Servers that race take turns on this row, and the loser finds the table made.
       await sql`insert into chat_partitions values (${hour})
         on conflict (starts_at) do update set starts_at = excluded.starts_at`.execute(trx);
-      await sql`create table if not exists ${table} partition of messages
-        for values from (${sql.lit(firstIdAt(hour))}) to (${sql.lit(firstIdAt(hour + HOUR))})`.execute(trx);
+      const { rows } = await sql`select from pg_class where oid = to_regclass(${nameOf(hour)})`.execute(trx);
+      if (rows.length > 0) return;
+      await sql`create table ${table} (like messages including defaults)`.execute(trx);
       // ANALYZE would copy sample values into the catalogue, and a partition does not inherit this from its parent.
       await sql`alter table ${table} alter text set statistics 0, alter client_id set statistics 0`.execute(trx);
+      // Attaching, unlike `partition of`, neither waits for readers nor holds them up.
+      await sql`alter table messages attach partition ${table}
+        for values from (${sql.lit(firstIdAt(hour))}) to (${sql.lit(firstIdAt(hour + HOUR))})`.execute(trx);
     });
   }
 
@@ -48,7 +53,11 @@ export function createPartitions({ db }) {
       const due = await db.selectFrom('chatPartitions').select('startsAt').where('startsAt', '<', keptFrom).execute();
       if (due.length === 0) return;
       const hours = due.map(({ startsAt }) => startsAt);
-      await sql`drop table if exists ${sql.join(hours.map(tableOf))}`.execute(db);
+      await db.transaction().execute(async (trx) => {
+        // The whole chat queues behind a drop that waits for a long reader, such as pg_dump. Better to try again.
+        await sql`set local lock_timeout = '500ms'`.execute(trx);
+        await sql`drop table if exists ${sql.join(hours.map(tableOf))}`.execute(trx);
+      });
       await db.deleteFrom('chatSends').where('messageId', '<', firstIdAt(keptFrom)).execute();
       // A checkpoint removes the log files before the current one, so the current one is ended first.
       await sql`select pg_switch_wal()`.execute(db);

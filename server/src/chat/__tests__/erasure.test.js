@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { readFileSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { HOUR } from '@hereabouts/core/time';
+import { sql } from 'kysely';
+import { chatter, freshSpot } from '../../../testing/chat.js';
+import { skipWithout } from '../../../testing/programs.js';
+import { startTestServer } from '../../../testing/server.js';
+import { startPostgres } from '../../../testing/services.js';
+import { createStorage } from '../../../testing/storage.js';
+
+/** Which of the markers are in any file under the folders. */
+function findIn(folders, markers) {
+  const found = new Set();
+  for (const entry of folders.flatMap((folder) => readdirSync(folder, { recursive: true, withFileTypes: true }))) {
+    const bytes = entry.isFile() && readFileSync(path.join(entry.parentPath, entry.name));
+    for (const marker of markers) if (bytes && bytes.includes(marker)) found.add(marker);
+  }
+  return markers.filter((marker) => found.has(marker));
+}
+
+/** Gets a marker into every place that text can go: the heap, TOAST, dead rows, the log and any statistics. */
+async function leaveTraces(server, marker) {
+  const spot = freshSpot();
+  const [ann, bob] = [await chatter(server, spot), await chatter(server, spot)];
+  // Random marks on a letter make a long text that does not compress.
+  const accents = String.fromCharCode(...[...randomBytes(8000)].map((byte) => 0x300 + (byte % 0x40)));
+  const sent = [];
+  for (const text of [marker, marker, `${marker} deleted`, `${marker} hidden`, `${marker} a${accents}`]) {
+    sent.push(await ann.say(text, { clientId: `${marker}-${sent.length}` }));
+  }
+  assert.ok(sent.every(({ type }) => type === 'message'));
+  await bob.say(`${marker} reply`, { replyToId: sent[0].id });
+  await bob.post('/reports', { targetType: 'message', targetId: sent[0].id, reason: 'spam' });
+  ann.send({ type: 'delete', id: sent[2].id });
+  await ann.next('removed');
+  await server.site.content.message.setHidden(sent[3].id, true);
+  await sql`analyze`.execute(server.site.db);
+  await sql`checkpoint`.execute(server.site.db);
+}
+
+async function checkErasure(t, postgres) {
+  const storage = await createStorage(postgres?.url ?? null);
+  // The first instant of an hour, so that these messages are the longest kept of their partition.
+  const server = await startTestServer({ storage, now: Date.parse('2027-03-10T12:00:00Z') });
+  t.after(async () => {
+    await server.close();
+    await storage.remove();
+    await postgres?.remove();
+  });
+  const markers = ['early', 'later'].map((name) => `${name}${randomBytes(8).toString('hex')}`);
+  const onDisk = () => findIn([storage.env.DATA_DIR, postgres?.folder].filter(Boolean), markers);
+
+  await leaveTraces(server, markers[0]);
+  await server.advance(3 * HOUR);
+  await leaveTraces(server, markers[1]);
+  assert.deepEqual(onDisk(), markers);
+
+  await server.advance(21 * HOUR);
+  await server.advance(HOUR);
+  assert.deepEqual(onDisk(), [markers[1]], 'after 25 hours, while the server runs');
+
+  await server.stop();
+  server.clock.set(server.clock.now() + 3 * HOUR);
+  await server.start();
+  assert.deepEqual(onDisk(), [], 'at the start after a stop');
+  for (const table of ['chatPartitions', 'chatSends', 'chatMembers', 'messages']) {
+    assert.deepEqual(await server.site.db.selectFrom(table).selectAll().execute(), []);
+  }
+  assert.deepEqual(
+    server.logs.filter((line) => markers.some((marker) => line.includes(marker))),
+    [],
+  );
+}
+
+// The search needs the server's own folder, so the PostgreSQL round starts one.
+const onPostgres = Boolean(process.env.TEST_POSTGRES_URL);
+
+test(
+  `no byte of expired text is left in the data folder (${onPostgres ? 'PostgreSQL' : 'embedded'})`,
+  { skip: onPostgres && skipWithout('initdb') },
+  async (t) => checkErasure(t, onPostgres ? await startPostgres() : null),
+);

@@ -1,0 +1,197 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { after, describe, test } from 'node:test';
+import { cellAt } from '@hereabouts/core/cells';
+import { DAY, HOUR } from '@hereabouts/core/time';
+import { CLOSE_CODES } from '@hereabouts/core/wire/frames';
+import { chatter, freshSpot } from '../../../testing/chat.js';
+import { picture } from '../../../testing/pictures.js';
+import { startTestServer } from '../../../testing/server.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+const several = (count, spot) => Promise.all(Array.from({ length: count }, () => chatter(server, spot)));
+const texts = (messages) => messages.map(({ text }) => text);
+const upload = async (person) => (await person.upload(await picture().jpeg().toBuffer())).body.url;
+const isServed = async (url) => (await server.guest.get(url)).status === 200;
+const north = ({ lat, lon }, km) => ({ lat: lat + km / 111.2, lon });
+
+/** A map that follows the cell at `point`, on a socket with no room. */
+async function watcher(point) {
+  const map = await chatter(server, undefined, '');
+  map.send({ type: 'watch', cell: cellAt(point) });
+  await map.settle();
+  return map;
+}
+
+async function checkInAt(point) {
+  const { id: placeId, lat, lon } = await server.addPlace(point);
+  await (await chatter(server, undefined, '')).post('/checkins', { placeId, lat, lon });
+  return placeId;
+}
+
+describe('maps', () => {
+  test('a check-in reaches maps within 3 km, and only the latest watch counts', async () => {
+    const spot = freshSpot();
+    const [near, far, moved] = await Promise.all([north(spot, 2.5), north(spot, 3.5), spot].map(watcher));
+    moved.send({ type: 'watch', cell: freshSpot().cell });
+    await moved.settle();
+    const placeId = await checkInAt(spot);
+
+    const { type, trendScore, checkins24h, ...rest } = await near.next('trend');
+    assert.deepEqual([type, rest.placeId, trendScore, checkins24h, rest.lat], ['trend', placeId, 4, 1, undefined]);
+    await Promise.all([far.settle(), moved.settle()]);
+    assert.deepEqual([...far.ofType('trend'), ...moved.ofType('trend')], []);
+  });
+
+  test('a map sees a place trend across 180°', async () => {
+    const map = await watcher({ lat: -16.8, lon: 179.9995 });
+    const placeId = await checkInAt({ lat: -16.8, lon: -179.9995 });
+    assert.equal((await map.next('trend')).placeId, placeId);
+  });
+
+  test('room frames follow joins, messages, their expiry and lapsed members, for maps and for the room', async () => {
+    const spot = freshSpot();
+    const [map, far] = await Promise.all([north(spot, 2), north(spot, 4)].map(watcher));
+    const [ann, bob] = await several(2, spot);
+    const bothSee = (memberCount, lastMessageAt) =>
+      Promise.all(
+        [map, bob].map((one) =>
+          one.next('room', (room) => room.memberCount === memberCount && room.lastMessageAt === lastMessageAt),
+        ),
+      );
+
+    const { id, createdAt } = await ann.say('hello');
+    assert.equal((await bothSee(1, createdAt))[0].id, spot.cell);
+    await server.advance(HOUR);
+    bob.send({ type: 'join' });
+    await bothSee(2, createdAt);
+    await server.advance(DAY - HOUR);
+    assert.equal((await bob.next('removed')).id, id);
+    await bothSee(1, null);
+    await server.advance(HOUR);
+    await bothSee(0, null);
+    assert.deepEqual([...far.ofType('room'), ...map.ofType('message')], []);
+  });
+});
+
+describe('removals', () => {
+  test('only its sender may delete a message, and its text and image go at once', async () => {
+    const [ann, bob] = await several(2, freshSpot());
+    const imageUrl = await upload(ann);
+    assert.equal((await bob.say(null, { imageUrl })).code, 'invalid');
+    const { id } = await ann.say('look', { imageUrl, clientId: 'photo' });
+    assert.equal((await ann.say('look', { imageUrl, clientId: 'photo' })).id, id);
+    assert.equal((await ann.say('again', { imageUrl })).code, 'invalid');
+
+    for (const target of [id, 'unknown']) {
+      bob.send({ type: 'delete', id: target });
+      assert.equal((await bob.next('error', (error) => error.id === target)).code, 'not_found');
+    }
+    assert.ok(await isServed(imageUrl));
+
+    const roomless = await ann.socket();
+    roomless.send({ type: 'delete', id });
+    for (const socket of [roomless, ann, bob]) assert.equal((await socket.next('removed')).id, id);
+    assert.equal(await server.site.content.message.find(id), undefined);
+    assert.deepEqual([await isServed(imageUrl), existsSync(server.site.media.fileOf(imageUrl))], [false, false]);
+  });
+
+  test('a message and its image last exactly 24 hours, whether or not a purge has run', async () => {
+    const [ann, bob] = await several(2, freshSpot());
+    const { id, imageUrl } = await ann.say(null, { imageUrl: await upload(ann) });
+    await server.advance(DAY - 1);
+    assert.deepEqual([(await bob.history()).length, await isServed(imageUrl)], [1, true]);
+    server.clock.set(server.clock.now() + 1);
+    assert.deepEqual([(await bob.history()).length, await isServed(imageUrl)], [0, false]);
+    await server.advance(3 * HOUR);
+    assert.equal((await bob.next('removed')).id, id);
+    assert.ok(!existsSync(server.site.media.fileOf(imageUrl)));
+  });
+
+  test('hiding removes a message and its image, and restoring brings both back', async () => {
+    const [ann, bob] = await several(2, freshSpot());
+    const { setHidden } = server.site.content.message;
+    const { id, imageUrl } = await ann.say('rude', { imageUrl: await upload(ann) });
+    const original = await bob.next('message');
+    await setHidden(id, true);
+    assert.equal((await bob.next('removed')).id, id);
+    assert.deepEqual([await bob.history(), await isServed(imageUrl)], [[], false]);
+    await setHidden(id, false);
+    assert.deepEqual(await bob.next('message'), original);
+    assert.deepEqual([texts(await bob.history()), await isServed(imageUrl)], [['rude'], true]);
+  });
+
+  test('deleting an account closes its sockets and takes its messages out of the room', async () => {
+    const [ann, bob] = await several(2, freshSpot());
+    const { id } = await ann.say('goodbye');
+    await ann.delete('/me');
+    assert.equal(await ann.closed, CLOSE_CODES.signedOut);
+    assert.equal((await bob.next('removed')).id, id);
+    const { memberCount, lastMessageAt } = await bob.room();
+    assert.deepEqual([await bob.history(), memberCount, lastMessageAt], [[], 0, null]);
+  });
+});
+
+describe('blocks', () => {
+  test('each side’s messages leave the other’s open sockets, and come back with an unblock', async () => {
+    const [ann, bob, cat] = await several(3, freshSpot());
+    const [fromAnn, fromBob] = [await ann.say('from ann'), await bob.say('from bob')];
+    await ann.post('/blocks', { userId: bob.id });
+    await Promise.all([ann, bob, cat].map((one) => one.settle()));
+    assert.deepEqual(
+      [ann, bob, cat].map((one) => one.ofType('removed').map(({ id }) => id)),
+      [[fromBob.id], [fromAnn.id], []],
+    );
+    assert.deepEqual([texts(await ann.history()), texts(await bob.history())], [['from ann'], ['from bob']]);
+
+    await ann.delete(`/blocks/${bob.id}`);
+    await bob.settle();
+    assert.deepEqual(texts(bob.ofType('message')), ['from ann', 'from bob', 'from ann']);
+    assert.equal(bob.ofType('message')[2].clientId, undefined);
+  });
+
+  test('no frame, unread count, last activity or quote crosses a block', async () => {
+    const spot = freshSpot();
+    const [ann, bob, cat] = await several(3, spot);
+    await ann.post('/blocks', { userId: bob.id });
+    const secret = await bob.say('secret');
+    bob.send({ type: 'delete', id: (await bob.say('brief')).id });
+    await cat.next('removed');
+    await cat.next('room', ({ messagesLastHour }) => messagesLastHour === 1);
+    await ann.settle();
+    assert.deepEqual(
+      ann.frames.map(({ type }) => type),
+      ['pong'],
+    );
+    const { unreadCount, lastMessageAt } = await ann.room();
+    assert.deepEqual([unreadCount, lastMessageAt], [0, null]);
+    assert.deepEqual((await ann.get('/chats/active')).body.chats, []);
+
+    await cat.say('reply', { replyToId: secret.id });
+    assert.equal((await ann.get(`/chats/${spot.cell}/messages/${secret.id}`)).status, 404);
+    assert.equal((await ann.say('reply', { replyToId: secret.id })).code, 'invalid');
+    assert.equal((await ann.next('room')).messagesLastHour, 1);
+    assert.ok(!JSON.stringify([ann.frames, await ann.history()]).includes('secret'));
+  });
+
+  test('in one commit, each socket gets exactly its own view', async () => {
+    const spot = freshSpot();
+    const people = await several(3, spot);
+    const [ann, bob, cat] = people;
+    await bob.post('/blocks', { userId: ann.id });
+    const { chat, users } = server.site;
+    const senders = await Promise.all([ann, bob, cat, bob, ann].map(({ id }) => users.get(id)));
+    await Promise.all(senders.map((user, n) => chat.send(user, spot.cell, { text: `m${n}`, clientId: `c${n}` })));
+    await Promise.all(people.map((one) => one.settle()));
+    assert.deepEqual(
+      people.map((one) => one.ofType('message').map(({ text, clientId }) => clientId ?? text)),
+      [
+        ['c0', 'm2', 'c4'],
+        ['c1', 'm2', 'c3'],
+        ['m0', 'm1', 'c2', 'm3', 'm4'],
+      ],
+    );
+  });
+});
