@@ -23,6 +23,7 @@ export function useMetrics(app, site) {
         this.set(read());
       },
     });
+  gauge('hereabouts_sockets', 'Open sockets on this server', () => site.live.socketCount());
   gauge('hereabouts_bus_connected', '0 while this server has lost its link to Redis', () => Number(site.bus.connected));
 
   app.addHook('onResponse', (request, reply, done) => {
