@@ -135,6 +135,8 @@ export const themes = {
     name: 'light',
     dark: false,
     colors: lightColors,
+    // Handles in a chat, so that a crowd can be told apart at a glance.
+    speakers: ['#006F79', '#1D4ED8', '#7E22CE', '#B0186B', '#A8400B', '#15703A'],
     map: lightMap,
     gradients: {
       accent: ['#00C2CB', '#5BD4D9'],
@@ -154,6 +156,7 @@ export const themes = {
     name: 'dark',
     dark: true,
     colors: darkColors,
+    speakers: ['#5BD4D9', '#6DBEFF', '#BD9AFF', '#FF8ACD', '#FFB066', '#4ADE80'],
     map: darkMap,
     gradients: {
       accent: ['#FF3DAD', '#9A63FF', '#3DA9FF'],

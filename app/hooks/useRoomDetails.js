@@ -34,8 +34,7 @@ export function useRoomDetails(cell) {
   }, [cell]);
 
   return {
-    // The list's label comes first: it is the one that the user tapped.
-    label: listed?.label ?? data?.label ?? 'Area chat',
+    label: (data ?? listed)?.label ?? 'Area chat',
     memberCount: (data ?? listed)?.memberCount ?? null,
     lastReadId: isFetchedAfterMount ? data?.lastReadId : undefined,
   };

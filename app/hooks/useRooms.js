@@ -9,9 +9,10 @@ import { queryClient } from '../services/queryClient';
 import { accountStorage } from '../services/storage';
 import { clock } from '../services/surroundings';
 import { usePosition, viewCell } from '../stores/position';
-import { unnamedRooms } from '../utils/rooms';
+import { roomsFromMemory } from '../utils/rooms';
 
 const SAVED_KEY = 'chat.list';
+const SAVED = ['rooms', 'saved'];
 const LISTS = ['rooms', 'around'];
 
 const roomsQuery = (cell) => ({
@@ -19,7 +20,10 @@ const roomsQuery = (cell) => ({
   enabled: cell !== null,
   async queryFn({ signal }) {
     const { chats } = await call(getRooms, { query: { cell }, signal });
-    if (cell === viewCell(usePosition.getState())) accountStorage.setItem(SAVED_KEY, chats);
+    if (cell === viewCell(usePosition.getState())) {
+      accountStorage.setItem(SAVED_KEY, chats);
+      queryClient.setQueryData(SAVED, chats);
+    }
     return chats;
   },
 });
@@ -37,8 +41,8 @@ export function amendRoom(id, change) {
 /** A cell's room and then its neighbours'. Without the server they come from the device, or have only directions. */
 export function useRooms(cell) {
   const { data, error, refetch } = useQuery(roomsQuery(cell));
-  const { data: saved } = useQuery({ queryKey: ['rooms', 'saved'], queryFn: () => accountStorage.getItem(SAVED_KEY) });
-  const rooms = data ?? (saved?.[0].id === cell ? saved : undefined) ?? (error ? unnamedRooms(cell) : undefined);
+  const { data: saved } = useQuery({ queryKey: SAVED, queryFn: () => accountStorage.getItem(SAVED_KEY) });
+  const rooms = data ?? (error || saved?.[0].id === cell ? roomsFromMemory(cell, saved ?? []) : undefined);
   return { rooms, error, refetch };
 }
 

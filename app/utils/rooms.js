@@ -12,16 +12,19 @@ export function compassPoint(from, to) {
   return COMPASS[1 - north][1 + east];
 }
 
-/** The nine rooms as far as they can be known with no server. */
-export const unnamedRooms = (cell) =>
-  [cell, ...neighbours(cell)].map((id) => ({
-    id,
-    label: compassPoint(cell, id),
-    memberCount: null,
-    lastMessageAt: null,
-    messagesLastHour: 0,
-    unreadCount: 0,
-  }));
+/** The nine rooms as far as they can be known with no server: from an earlier list, or else by their direction. */
+export const roomsFromMemory = (cell, earlier) =>
+  [cell, ...neighbours(cell)].map(
+    (id) =>
+      earlier.find((room) => room.id === id) ?? {
+        id,
+        label: compassPoint(cell, id),
+        memberCount: null,
+        lastMessageAt: null,
+        messagesLastHour: 0,
+        unreadCount: 0,
+      },
+  );
 
 export const latestFirst = (rooms) => [...rooms].sort((a, b) => b.lastMessageAt - a.lastMessageAt);
 

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
 import { setDraftPhoto } from '../../services/composing';
 import { changeDraft } from '../../stores/chatDrafts';
@@ -21,8 +21,10 @@ function Attachment({ removeLabel, onRemove, children }) {
 /** What will go with the text: a quote, a photo, a place. */
 export default function Attachments({ cell, draft: { replyToId, photo, placeId } }) {
   const styles = useStyles();
+  if (!replyToId && !photo && !placeId) return null;
   return (
-    <>
+    // On a small phone with the keyboard up, these give way to the input.
+    <ScrollView keyboardShouldPersistTaps="always" style={styles.tray} contentContainerStyle={styles.stack}>
       {replyToId && (
         <Attachment removeLabel="Cancel reply" onRemove={() => changeDraft(cell, { replyToId: null })}>
           <Quote id={replyToId} prefix="Replying to " />
@@ -33,7 +35,7 @@ export default function Attachments({ cell, draft: { replyToId, photo, placeId }
           <View style={styles.photo}>
             <Image source={photo.uri} cachePolicy="none" accessibilityLabel="Your photo" style={styles.thumbnail} />
             <Text variant="caption" tone="secondary" style={styles.content}>
-              Sent without its location data
+              Its location data is removed.
             </Text>
           </View>
         </Attachment>
@@ -43,11 +45,13 @@ export default function Attachments({ cell, draft: { replyToId, photo, placeId }
           <SharedPlace id={placeId} />
         </Attachment>
       )}
-    </>
+    </ScrollView>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
+  tray: { flexGrow: 0 },
+  stack: { gap: space.sm },
   attachment: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { use } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
-import Icon from '../Icon';
 import Text from '../Text';
-import { offerActions } from './messageActions';
 import MessagePhoto from './MessagePhoto';
 import Quote from './Quote';
 import { RoomContext } from './roomContext';
@@ -30,13 +28,14 @@ function Part({ onOptions, style, ...rest }) {
   );
 }
 
-export default function Bubble({ rowKey, message, entry, isOwn, startsGroup, minutesLeft, details }) {
+export default function Bubble({ rowKey, message, entry, isOwn, startsGroup, minutesLeft, details, onOptions }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const shared = use(RoomContext);
   const { text, imageUrl, photo, replyToId, placeId } = message;
   const author = isOwn ? 'You' : message.handle;
-  const onOptions = () => offerActions({ message, entry, isOwn, ...shared });
+  const hasInset = Boolean(replyToId || imageUrl || photo || placeId);
+  const tail = startsGroup && !imageUrl && !photo && !placeId && (isOwn ? styles.ownTail : styles.tail);
 
   // In its last hour a bubble hollows out, but its words keep enough contrast to be read to the end.
   const strength = minutesLeft ? minutesLeft / 60 : 1;
@@ -46,11 +45,11 @@ export default function Bubble({ rowKey, message, entry, isOwn, startsGroup, min
   const fill = [isOwn ? styles.ownFill : styles.fill, isSolid && styles.solidFill, entry?.failure && styles.failedFill];
 
   return (
-    <View style={[styles.bubble, startsGroup && (isOwn ? styles.ownTail : styles.tail), minutesLeft && styles.fading]}>
+    <View style={[styles.bubble, tail, !text && styles.wordless, minutesLeft && styles.fading]}>
       <View style={[StyleSheet.absoluteFill, fill, { opacity: strength }]} />
       {replyToId && (
         <Part onOptions={onOptions} onPress={() => shared.reveal(replyToId)} style={styles.inset}>
-          <Quote id={replyToId} />
+          <Quote id={replyToId} onAccent={isSolid} />
         </Part>
       )}
       {(imageUrl || photo) && (
@@ -68,22 +67,18 @@ export default function Bubble({ rowKey, message, entry, isOwn, startsGroup, min
           <SharedPlace id={placeId} />
         </Part>
       )}
-      <Part
-        aria-label={
-          text ? `${author}: ${text}, ${details}` : `Options for a message from ${isOwn ? 'you' : author}, ${details}`
-        }
-        hitSlop={text ? 2 : 10}
-        onOptions={onOptions}
-        style={text ? styles.words : styles.more}
-      >
-        {text ? (
+      {text ? (
+        <Part
+          aria-label={`${author}: ${text}, ${details}`}
+          hitSlop={2}
+          onOptions={onOptions}
+          style={[styles.words, hasInset && styles.underInset]}
+        >
           <Text variant="reading" tone={tone} selectable={false}>
             {text}
           </Text>
-        ) : (
-          <Icon name="ellipsis-horizontal" size={16} tone={tone} />
-        )}
-      </Part>
+        </Part>
+      ) : null}
     </View>
   );
 }
@@ -104,6 +99,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   failedFill: { backgroundColor: colors.dangerTint },
   inset: { margin: space.xs, marginBottom: 0, borderRadius: radius.md, overflow: 'hidden' },
   words: { paddingHorizontal: 14, paddingVertical: 9 },
-  more: { height: 24, alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: 14 },
+  underInset: { paddingTop: 6 },
+  wordless: { paddingBottom: space.xs },
   pressed: { opacity: 0.7 },
 }));

@@ -89,7 +89,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: size.target,
-    maxHeight: 132,
+    maxHeight: 110,
     paddingHorizontal: space.lg,
     paddingTop: 10,
     paddingBottom: 10,

@@ -29,6 +29,7 @@ export default function ComposerBar({ children }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   bar: {
+    flexShrink: 1,
     gap: space.sm,
     paddingTop: space.sm,
     paddingHorizontal: space.md,

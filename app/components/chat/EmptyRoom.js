@@ -14,8 +14,8 @@ function Quiet({ cell }) {
   return (
     <EmptyState
       emoji="💬"
-      title="No messages in the last 24 hours"
-      message="Anyone signed in can read what is said here, for a day. Then it is gone."
+      title="It's quiet here"
+      message="Start the conversation. Anyone signed in can read it for 24 hours, and then it is gone."
       action={
         livelier && {
           kind: 'secondary',

@@ -108,10 +108,11 @@ export default function MessageList({ ref, room, lastReadId }) {
   );
 }
 
-const useStyles = makeStyles(({ shadows, space }) => ({
-  frame: { flex: 1 },
-  content: { paddingBottom: space.md },
-  toUnread: { position: 'absolute', top: space.md, alignSelf: 'center', boxShadow: shadows.floating },
+const useStyles = makeStyles(({ radius, shadows, space }) => ({
+  // The list runs on behind the header's round corners.
+  frame: { flex: 1, marginTop: -radius.header },
+  content: { paddingTop: radius.header, paddingBottom: space.md },
+  toUnread: { position: 'absolute', top: radius.header + space.md, alignSelf: 'center', boxShadow: shadows.floating },
   toLatest: { position: 'absolute', right: space.md, bottom: space.md, alignItems: 'center' },
   missed: { position: 'absolute', top: -16 },
 }));

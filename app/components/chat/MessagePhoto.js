@@ -37,7 +37,7 @@ export default function MessagePhoto({ rowKey, message: { photo, imageUrl }, ent
           <View style={styles.track}>
             <View style={[styles.done, { width: `${percent}%` }]} />
           </View>
-          <Text variant="caption">{`${percent}%`}</Text>
+          <Text variant="caption">{entry.progress === null ? 'Waiting' : `${percent}%`}</Text>
         </View>
       )}
     </View>

@@ -1,13 +1,16 @@
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { View } from 'react-native';
 import { useClockValue } from '../../hooks/useClockValue';
-import { makeStyles } from '../../hooks/useTheme';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { dayName, lastMinutes, timeOfDay } from '../../utils/chatWords';
 import Avatar from '../Avatar';
 import Icon from '../Icon';
+import IconButton from '../IconButton';
 import Text from '../Text';
 import Bubble from './Bubble';
+import { offerActions } from './messageActions';
 import NotSent from './NotSent';
+import { RoomContext } from './roomContext';
 
 const AVATAR = 32;
 
@@ -39,10 +42,39 @@ function UnreadLine() {
   );
 }
 
+function Handle({ handle }) {
+  const styles = useStyles();
+  const { speakers } = useTheme();
+  const color = speakers[[...handle].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % speakers.length];
+  return (
+    <Text variant="label" numberOfLines={1} style={[styles.handle, { color }]}>
+      {handle}
+    </Text>
+  );
+}
+
+function Status({ minutesLeft, delivery }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.status}>
+      {minutesLeft ? (
+        <>
+          <Icon name="hourglass-outline" size={13} tone="faint" />
+          <Text variant="caption" tone="faint" maxFontSizeMultiplier={1.2}>{`${minutesLeft} min`}</Text>
+        </>
+      ) : (
+        delivery && <Icon size={16} {...DELIVERY[delivery]} />
+      )}
+    </View>
+  );
+}
+
 function MessageRow({ rowKey, message, entry, isOwn, startsDay, startsUnread, startsGroup, highlighted }) {
   const styles = useStyles();
   const minutesLeft = useClockValue((now) => (entry ? null : lastMinutes(message.expiresAt, now)));
   const delivery = isOwn && (entry ? (entry.failure ? 'not sent' : 'sending') : 'sent');
+  const shared = use(RoomContext);
+  const onOptions = () => offerActions({ message, entry, isOwn, ...shared });
   const time = timeOfDay(message.createdAt);
   const details = [time, delivery, minutesLeft && `${minutesLeft} min left`].filter(Boolean).join(', ');
 
@@ -53,11 +85,7 @@ function MessageRow({ rowKey, message, entry, isOwn, startsDay, startsUnread, st
       {startsGroup && (
         // Each bubble's own label says who and when.
         <View aria-hidden style={[styles.byline, isOwn && styles.ownByline]}>
-          {!isOwn && (
-            <Text variant="label" numberOfLines={1} style={styles.handle}>
-              {message.handle}
-            </Text>
-          )}
+          {!isOwn && <Handle handle={message.handle} />}
           <Text variant="caption" tone="faint">
             {time}
           </Text>
@@ -71,13 +99,17 @@ function MessageRow({ rowKey, message, entry, isOwn, startsDay, startsUnread, st
             )}
           </View>
         )}
-        <Bubble {...{ rowKey, message, entry, isOwn, startsGroup, minutesLeft, details }} />
-        <View aria-hidden style={[styles.aside, isOwn && styles.ownAside]}>
-          {minutesLeft ? (
-            <Text variant="caption" tone="faint" maxFontSizeMultiplier={1.2}>{`${minutesLeft} min`}</Text>
-          ) : (
-            delivery && <Icon size={16} {...DELIVERY[delivery]} />
+        <Bubble {...{ rowKey, message, entry, isOwn, startsGroup, minutesLeft, details, onOptions }} />
+        <View style={[styles.aside, isOwn && styles.ownAside]}>
+          {!message.text && (
+            <IconButton
+              kind="plain"
+              icon="ellipsis-horizontal"
+              label={`Options for a message from ${isOwn ? 'you' : message.handle}, ${details}`}
+              onPress={onOptions}
+            />
           )}
+          <Status minutesLeft={minutesLeft} delivery={delivery} />
         </View>
       </View>
       {entry?.failure && <NotSent entry={entry} />}
@@ -106,6 +138,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   highlighted: { backgroundColor: colors.tint },
   gutter: { width: AVATAR, marginRight: space.sm },
   avatar: { position: 'absolute', top: -20 },
-  aside: { minWidth: 52, justifyContent: 'flex-end', paddingHorizontal: 6, paddingBottom: space.xs },
+  aside: { minWidth: 52, alignItems: 'flex-start' },
+  status: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: 6, paddingBottom: space.xs },
   ownAside: { alignItems: 'flex-end' },
 }));

@@ -8,7 +8,7 @@ import Text from '../Text';
 import { RoomContext } from './roomContext';
 
 /** The message that a reply refers to. Its words are read from the original each time, so they end with it. */
-export default function Quote({ id, prefix = '' }) {
+export default function Quote({ id, prefix = '', onAccent = false }) {
   const styles = useStyles();
   const { history } = use(RoomContext).room;
   const quoted = useStore(history.store, (state) => quotedMessage(state, id));
@@ -16,14 +16,19 @@ export default function Quote({ id, prefix = '' }) {
 
   return (
     <View style={styles.quote}>
-      <View style={[styles.bar, !quoted && styles.idleBar]} />
+      <View style={[styles.bar, !quoted && styles.idleBar, onAccent && styles.barOnAccent]} />
       <View style={styles.words}>
         {quoted && (
-          <Text variant="caption" tone="accentText" numberOfLines={1} selectable={false}>
+          <Text variant="caption" tone={onAccent ? 'onAccent' : 'accentText'} numberOfLines={1} selectable={false}>
             {prefix + quoted.handle}
           </Text>
         )}
-        <Text tone={quoted ? 'secondary' : 'faint'} numberOfLines={1} selectable={false}>
+        <Text
+          tone={onAccent ? 'onAccent' : 'secondary'}
+          style={!quoted && styles.missing}
+          numberOfLines={1}
+          selectable={false}
+        >
           {quoted ? gist(quoted) : quoted === null ? 'This message is gone' : 'An earlier message'}
         </Text>
       </View>
@@ -33,14 +38,15 @@ export default function Quote({ id, prefix = '' }) {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   quote: {
-    minHeight: 52,
+    minHeight: 48,
     flexDirection: 'row',
     gap: space.sm,
     paddingHorizontal: 10,
-    paddingVertical: space.sm,
-    backgroundColor: colors.page,
+    paddingVertical: 6,
   },
   bar: { width: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
   idleBar: { backgroundColor: colors.border },
+  barOnAccent: { backgroundColor: colors.onAccent },
+  missing: { fontStyle: 'italic' },
   words: { flexShrink: 1, justifyContent: 'center' },
 }));

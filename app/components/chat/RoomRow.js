@@ -30,13 +30,12 @@ export default function RoomRow({ room, centre }) {
   const isOwn = id === centre;
   const activity = useClockValue((now) => lastActivity(lastMessageAt, now));
   const looseEnd = useLooseEnd(id);
-  const known = memberCount !== null;
-  const facts = known && [members(memberCount), activity ?? 'no messages'].join(' · ');
+  const facts = memberCount > 0 ? `${members(memberCount)} · ${activity ?? 'quiet'}` : memberCount === 0 && 'Quiet';
   const place = isOwn ? 'your area' : compassPoint(centre, id);
 
   return (
     <Tappable
-      label={[label, place, facts, unreadCount > 0 && `${unreadCount} unread`, looseEnd?.text]
+      label={[label, facts, looseEnd?.text, unreadCount > 0 && `${unreadCount} unread`, place]
         .filter(Boolean)
         .join(', ')}
       pressedScale={0.98}

@@ -5,7 +5,7 @@ import { createAlarm, createTimer, retryDelay } from './timing.js';
 
 const LOCATION_REFUSALS = ['location_required', 'out_of_area'];
 const TIMED_OUT = { code: 'timed_out', message: 'There was no connection for 5 minutes.' };
-const MOVED = { code: 'moved', message: 'You moved to another area before it could be sent.' };
+const MOVED = { code: 'moved', message: 'You had moved to another area.' };
 
 /**
  * Sends things in order, and keeps trying for five minutes, across restarts, while the user stays in one cell.
