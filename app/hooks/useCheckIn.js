@@ -9,8 +9,8 @@ import { freshFix } from '../services/position';
 import { queryClient } from '../services/queryClient';
 import { nextStamp } from '../stores/places';
 import { usePosition } from '../stores/position';
-import { checkInObstacle, isTooRough } from '../utils/checkInObstacle';
-import { useNow } from './useNow';
+import { checkInObstacle, comeBackWords, isTooRough } from '../utils/checkInObstacle';
+import { useClockValue } from './useClockValue';
 
 const FIX_GOOD_FOR = 20 * SECOND;
 
@@ -22,15 +22,12 @@ async function send(place, fixQuery) {
   const reply = await call(checkIn, { body: { placeId: place.id, lat, lon } });
   rememberDetail(reply.place, stamp);
   queryClient.setQueryData(placeKey(place.id), reply.place);
-  // Points, badges, ranks and visits have all changed.
-  queryClient.invalidateQueries({ refetchType: 'none' });
   refreshUser().catch(unlessApiError);
   return reply;
 }
 
 /** A check-in at a place, from the fresh fix to the server's answer. `detail` may still be on its way. */
 export function useCheckIn(place, detail) {
-  const now = useNow(10 * SECOND);
   const permission = usePosition((state) => state.permission);
   const approximate = usePosition((state) => state.approximate);
   const pretend = usePosition((state) => state.pretend);
@@ -41,15 +38,15 @@ export function useCheckIn(place, detail) {
   const fix = locating.isError ? undefined : locating.data;
   const refusal = sending.error?.details ?? {};
   const rough = Boolean(fix) && (approximate || isTooRough(fix));
-  const distanceM = fix && !rough ? metresBetween(fix, place) : undefined;
+  const distanceM = fix && !rough ? (refusal.distanceM ?? metresBetween(fix, place)) : undefined;
   const retryAt = refusal.retryAt ? Date.parse(refusal.retryAt) : detail?.nextCheckInAt;
-  const isExplained = sending.error?.code === 'too_far' || sending.error?.code === 'too_soon';
+  const comeBack = useClockValue((now) => comeBackWords(retryAt, now));
 
   return {
     fix: rough ? undefined : fix,
     distanceM,
-    obstacle: checkInObstacle({ distanceM, rough, retryAt, now }),
-    failure: locating.error ?? (isExplained ? null : sending.error),
+    obstacle: checkInObstacle({ distanceM, rough, comeBack }),
+    failure: locating.error ?? sending.error,
     locating: locating.isFetching,
     sending: sending.isPending,
     earned: sending.data,

@@ -8,9 +8,10 @@ import { buildScene, tapTarget } from '../components/map/scene/scene';
 import { useMapView } from '../stores/mapView';
 import { usePlaces } from '../stores/places';
 import { usePosition } from '../stores/position';
+import { useClockValue } from './useClockValue';
+import { useInFront } from './useInFront';
 import { useMapCamera } from './useMapCamera';
 import { useMapPlaces } from './useMapPlaces';
-import { useNow } from './useNow';
 
 const BARE = { pins: [], rings: [] };
 const LEAST_FRAME_HEIGHT = 200;
@@ -44,15 +45,15 @@ export function useLiveMap({ size, top, bottom, start, chosenId }) {
   const category = useMapView((state) => state.category);
   const data = useMapPlaces({ camera, frame, category, chosenId });
   const { places, rooms } = data;
-  const me = usePosition((state) => state.position);
-  const now = useNow(MINUTE);
+  const me = useInFront(usePosition, (state) => state.position);
+  const now = useClockValue((time) => Math.ceil(time / MINUTE) * MINUTE);
   const labelWidth = usePainter().painter?.labelWidth ?? unmeasured;
   const scene = useMemo(() => {
     if (!camera || !frame) return BARE;
     return buildScene({ places, rooms, camera, frame, now, me, chosenId, labelWidth, covered: underControls(frame) });
   }, [places, rooms, camera, frame, now, me, chosenId, labelWidth]);
 
-  const risen = usePlaces((state) => state.risen);
+  const risen = useInFront(usePlaces, (state) => state.risen);
   const pulses = useMemo(() => pulsesFor(scene.pins, risen, camera), [scene, risen, camera]);
 
   // What the list over the map shows: `{title, places, rooms?, onPlace?}`.

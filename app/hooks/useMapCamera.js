@@ -28,10 +28,10 @@ export function useMapCamera(start = null) {
   const recentre = () => setSent({ camera: { ...home }, forHome: home });
 
   function onRest(reached) {
-    if (isAt(reached, camera, 1)) return;
-    setRest({ target, camera: reached });
+    const arrived = isAt(reached, target, 1);
+    setRest(arrived ? null : { target, camera: reached });
     // Someone who is looking elsewhere must not be pulled back when their own cell changes.
-    setSent({ camera: target });
+    if (!arrived) setSent({ camera: target });
   }
 
   return { target, camera, away: Boolean(camera && home) && !isAt(camera, home, 24), moveTo, recentre, onRest };

@@ -10,7 +10,7 @@ import { cornerCells } from '../components/map/scene/camera';
 import { MARGIN } from '../components/map/scene/scene';
 import { activeRoomsQuery, placesQuery } from '../services/places';
 import { usePlaces } from '../stores/places';
-import { useKnownPlaces } from './useKnownPlaces';
+import { useInFront } from './useInFront';
 import { useLiveTrends } from './useLiveTrends';
 
 function topAround(cell, places) {
@@ -46,7 +46,7 @@ export function useMapPlaces({ camera, frame, category, chosenId }) {
   // A score from before both replies was confirmed by neither, so it may have faded unheard. With no reply to go by,
   // as when offline, the last that was known is the best there is.
   const trustedFrom = Math.min(top.data?.stamp ?? 0, area.data?.stamp ?? 0);
-  const known = useKnownPlaces();
+  const known = useInFront(usePlaces, (state) => state.known);
   const places = useMemo(() => {
     const belongs = ({ place, stamp }) =>
       place.id === chosenId ||
@@ -55,7 +55,7 @@ export function useMapPlaces({ camera, frame, category, chosenId }) {
   }, [known, category, chosenId, trustedFrom]);
   const trending = useMemo(() => (cell ? topAround(cell, places) : []), [cell, places]);
 
-  const heard = usePlaces((state) => state.rooms);
+  const heard = useInFront(usePlaces, (state) => state.rooms);
   const rooms = useMemo(() => [...heard.values()].map(({ room }) => room), [heard]);
 
   return {

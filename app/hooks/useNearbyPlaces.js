@@ -5,8 +5,9 @@ import { getNearby } from '@hereabouts/core/wire/places';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { placesQuery } from '../services/places';
+import { usePlaces } from '../stores/places';
 import { usePosition, viewCell } from '../stores/position';
-import { useKnownPlaces } from './useKnownPlaces';
+import { useInFront } from './useInFront';
 
 /**
  * The places around a cell, by default the user's, nearest first: to the user if they stand in that cell, else to its
@@ -15,8 +16,8 @@ import { useKnownPlaces } from './useKnownPlaces';
 export function useNearbyPlaces({ cell: askedCell, category } = {}) {
   const ownCell = usePosition(viewCell);
   const cell = askedCell ?? ownCell;
-  const position = usePosition((state) => (state.cell === cell ? state.position : null));
-  const known = useKnownPlaces();
+  const position = useInFront(usePosition, (state) => (state.cell === cell ? state.position : null));
+  const known = useInFront(usePlaces, (state) => state.known);
   const { data, error, isPending, refetch } = useQuery({
     ...placesQuery(getNearby, { cell, category }),
     enabled: Boolean(cell),

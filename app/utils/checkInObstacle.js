@@ -10,22 +10,25 @@ export function checkInDistance(metres) {
 }
 
 function waitWords(ms) {
-  const minutes = Math.ceil(ms / MINUTE);
+  const minutes = Math.max(1, Math.round(ms / MINUTE));
   const perHour = HOUR / MINUTE;
   const [hours, rest] = [Math.floor(minutes / perHour), minutes % perHour];
   return [hours > 0 && `${hours} h`, rest > 0 && `${rest} min`].filter(Boolean).join(' ');
 }
 
-export const comeBackWords = (retryAt, now) =>
-  `You can check in again at ${dayjs(retryAt).format('HH:mm')}, in ${waitWords(retryAt - now)}.`;
+/** When the next check-in is allowed, or null if it already is. */
+export function comeBackWords(retryAt, now) {
+  if (!(retryAt > now)) return null;
+  return `You can check in again at ${dayjs(retryAt).format('HH:mm')}, in ${waitWords(retryAt - now)}.`;
+}
 
 /** A fix that could be out by more than the limit says nothing about whether someone is within it. */
 export const isTooRough = ({ accuracy }) => accuracy > CHECK_IN_RADIUS_M;
 
 /** Why a check-in would be refused, as `{code, title, message}`, or null if it may go ahead. The server still decides. */
-export function checkInObstacle({ distanceM, rough, retryAt, now }) {
-  if (retryAt > now) {
-    return { code: 'too_soon', title: "You've already checked in here", message: comeBackWords(retryAt, now) };
+export function checkInObstacle({ distanceM, rough, comeBack }) {
+  if (comeBack) {
+    return { code: 'too_soon', title: "You've already checked in here", message: comeBack };
   }
   if (rough) {
     return {

@@ -7,7 +7,7 @@ import MapControls from '../components/map/MapControls';
 import MapTopBar, { useTopBarHeight } from '../components/map/MapTopBar';
 import { ZOOM } from '../components/map/scene/camera';
 import PlaceCard from '../components/places/PlaceCard';
-import RetryLine from '../components/places/RetryLine';
+import { RetryNotice } from '../components/places/Notice';
 import SearchBox from '../components/places/SearchBox';
 import SearchResults from '../components/places/SearchResults';
 import { useBottomSpace } from '../hooks/useBottomSpace';
@@ -68,7 +68,7 @@ export default function MapViewScreen({ route: { params } }) {
         {size && <LiveMap map={map} />}
         <MapControls map={map} />
         <View onLayout={onFooterLayout} style={[styles.footer, { paddingBottom: paddingBottom + space.xs }]}>
-          {map.error && <RetryLine error={map.error} onRetry={map.retry} style={styles.card} />}
+          {map.error && <RetryNotice error={map.error} onRetry={map.retry} style={styles.card} />}
           {chosen && <PlaceCard place={chosen} onPress={map.openPlace} style={styles.card} />}
         </View>
       </View>

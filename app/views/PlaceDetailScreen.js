@@ -14,7 +14,7 @@ import MissingPlace from '../components/places/MissingPlace';
 import PlaceActions from '../components/places/PlaceActions';
 import PlaceHero from '../components/places/PlaceHero';
 import PlaceSummary from '../components/places/PlaceSummary';
-import RetryLine from '../components/places/RetryLine';
+import { RetryNotice } from '../components/places/Notice';
 import TrendStory from '../components/places/TrendStory';
 import PlacePosts from '../components/posts/PlacePosts';
 import PlaceReviews from '../components/reviews/PlaceReviews';
@@ -70,7 +70,7 @@ export default function PlaceDetailScreen({ route, navigation }) {
           <PlaceSummary place={place} />
           <LocationPrompt reason="Checking in and posting need your location." />
           <PlaceActions place={place} />
-          {error && <RetryLine error={error} onRetry={refetch} />}
+          {error && <RetryNotice error={error} onRetry={refetch} />}
           {detail ? <TrendStory detail={detail} /> : !error && <LoadingState compact />}
           <PlacePosts placeId={placeId} />
           <PlaceReviews placeId={placeId} />

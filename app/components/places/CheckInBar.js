@@ -1,7 +1,6 @@
-import { MINUTE } from '@hereabouts/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { makeStyles } from '../../hooks/useTheme';
 import { locationNeed, usePosition } from '../../stores/position';
 import { useSession } from '../../stores/session';
@@ -15,15 +14,15 @@ import ActionBar from './ActionBar';
 export default function CheckInBar({ place, nextCheckInAt }) {
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const now = useNow(MINUTE);
+  const comeBack = useClockValue((now) => comeBackWords(nextCheckInAt, now));
   const suspended = useSession((session) => session.suspended);
   const refused = usePosition(locationNeed) === 'permission';
   const standing = usePosition(({ pretend }) => pretend?.lat === place.lat && pretend?.lon === place.lon);
   return (
     <ActionBar>
-      {nextCheckInAt > now && (
+      {comeBack && (
         <Text variant="caption" tone="secondary" centred>
-          {comeBackWords(nextCheckInAt, now)}
+          {comeBack}
         </Text>
       )}
       <View style={styles.buttons}>

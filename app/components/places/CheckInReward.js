@@ -1,3 +1,4 @@
+import { BADGES } from '@hereabouts/core/badges';
 import { POINTS } from '@hereabouts/core/points';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
@@ -11,12 +12,14 @@ import Text from '../Text';
 import BadgeProgress from '../profile/BadgeProgress';
 import PlaceCard from './PlaceCard';
 
+// Streaks are about posts, so a check-in never moves them.
+const VISIT_BADGES = BADGES.filter(({ measure }) => measure !== 'streakDays').map(({ code }) => code);
+
 /** What a check-in earned, from the server's reply. */
 export default function CheckInReward({ place, earned: { pointsAwarded, badges } }) {
   const styles = useStyles();
   const bonus = pointsAwarded - POINTS.checkIn;
-  // Streaks are about posts, so a check-in never moves them.
-  const moved = badges.filter(({ code }) => !code.startsWith('streak'));
+  const moved = badges.filter(({ code }) => VISIT_BADGES.includes(code));
   useEffect(() => AccessibilityInfo.announceForAccessibility(`Checked in. ${pointsAwarded} points.`), [pointsAwarded]);
 
   return (

@@ -1,8 +1,8 @@
-import { HOUR, MINUTE } from '@hereabouts/core/time';
+import { HOUR } from '@hereabouts/core/time';
 import { FRESH_WINDOW } from '@hereabouts/core/trend';
 import dayjs from 'dayjs';
 import { View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { makeStyles } from '../../hooks/useTheme';
 import { counted } from '../../utils/placeWords';
 import Text from '../Text';
@@ -14,7 +14,7 @@ const MARKED_BARS = [0, 6, 12, 18];
 /** Check-ins in each of the last 24 clock hours, oldest first. The hours that count the most are the brightest. */
 export default function HourlyChart({ counts }) {
   const styles = useStyles();
-  const thisHour = Math.floor(useNow(MINUTE) / HOUR) * HOUR;
+  const thisHour = useClockValue((now) => Math.floor(now / HOUR) * HOUR);
   const hourOf = (bar) => dayjs(thisHour - (counts.length - 1 - bar) * HOUR).format('HH:mm');
   const most = Math.max(...counts);
   const peak = `Busiest at ${hourOf(counts.lastIndexOf(most))}, with ${counted(most, 'check-in')}`;

@@ -5,9 +5,10 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
-import { useKnownPlaces } from '../../hooks/useKnownPlaces';
+import { useInFront } from '../../hooks/useInFront';
 import { makeStyles } from '../../hooks/useTheme';
 import { placesQuery } from '../../services/places';
+import { usePlaces } from '../../stores/places';
 import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
 import LoadingState from '../LoadingState';
@@ -30,7 +31,7 @@ export default function SearchResults({ text, cell, onChoose, style }) {
   const styles = useStyles();
   const paddingBottom = useBottomSpace();
   const q = useAfterPause(text);
-  const known = useKnownPlaces();
+  const known = useInFront(usePlaces, (state) => state.known);
   const { data, error, isPlaceholderData, refetch } = useQuery({
     ...placesQuery(searchPlaces, { q, cell }),
     enabled: Boolean(cell),

@@ -4,15 +4,15 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useNearbyPlaces } from '../../hooks/useNearbyPlaces';
 import { useSteadyOrder } from '../../hooks/useSteadyOrder';
 import { makeStyles } from '../../hooks/useTheme';
+import { requestLocation } from '../../services/position';
 import { locationNeed, usePosition } from '../../stores/position';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
 import LoadingState from '../LoadingState';
-import LocationPrompt from '../LocationPrompt';
 import SectionLabel from '../SectionLabel';
 import PlaceCard from './PlaceCard';
-import RetryLine from './RetryLine';
+import Notice, { RetryNotice } from './Notice';
 
 const NEARBY_PAGE = 10;
 // Reanimated skips it when the system asks for reduced motion.
@@ -52,7 +52,7 @@ function Trending({ map: { trending, category, loading, error, retry, openPlace 
   if (trending.length > 0) {
     return (
       <>
-        {error && <RetryLine error={error} onRetry={retry} />}
+        {error && <RetryNotice error={error} onRetry={retry} />}
         <Rows key={category} ranked label="Trending" places={trending} onPress={openPlace} />
       </>
     );
@@ -62,14 +62,25 @@ function Trending({ map: { trending, category, loading, error, retry, openPlace 
   return <EmptyState compact title="Nothing trending here yet — be the first to check in" />;
 }
 
+// Nothing is said while the first fix is on its way, so that the list does not shift when it comes.
+function LocationNotice() {
+  const need = usePosition(locationNeed);
+  const city = usePosition((state) => state.city?.name);
+  const onPress = () => requestLocation();
+  if (need === 'retry')
+    return <Notice message="Your position hasn't come through." action={{ title: 'Retry', onPress }} />;
+  if (need !== 'permission') return null;
+  return (
+    <Notice message={city ? `Showing ${city}` : 'Location is off'} action={{ title: 'Turn on location', onPress }} />
+  );
+}
+
 /** The top 20 around the map's middle, and under them the other places nearby. */
 export default function TrendingList({ map }) {
   const styles = useStyles();
-  // The first fix takes a moment, and the list should not shift when it comes.
-  const waiting = usePosition(locationNeed) === 'waiting';
   return (
     <View style={styles.list}>
-      {!waiting && <LocationPrompt reason="See what is around you, and check in." />}
+      <LocationNotice />
       <Trending map={map} />
       <Nearby map={map} />
     </View>

@@ -59,6 +59,7 @@ export function paintPicture({ width, height, scale, iconTypeface }, draw) {
   });
 
   const uri = `data:image/png;base64,${keep(surface.makeImageSnapshot()).encodeToBase64()}`;
-  made.reverse().forEach((object) => object.dispose());
+  // On phones a mask filter has no `dispose`.
+  made.reverse().forEach((object) => object.dispose?.());
   return { uri, width: across / scale, height: down / scale };
 }

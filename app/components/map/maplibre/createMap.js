@@ -58,6 +58,7 @@ export function createMap(container, firstProps) {
     ground.clearUnder(props.pins);
   }
 
+  showPins(props.pins);
   map.once('style.load', () => {
     const showRings = keyedSet((ring) => createRing(map, ring));
     ground = { theme: firstProps.theme, showRings, clearUnder: createClearings(map) };
@@ -90,9 +91,9 @@ export function createMap(container, firstProps) {
       const before = props;
       props = next;
       moveCamera(before);
-      showPins(props.pins);
-      showPulses(props.pulses);
-      if (ground) drawGround();
+      if (props.pulses !== before.pulses) showPulses(props.pulses);
+      if (props.pins !== before.pins) showPins(props.pins);
+      if (ground && (props.pins !== before.pins || props.theme !== before.theme)) drawGround();
       if (ground && before.offline && !props.offline) map.refreshTiles(TILE_SOURCE);
     },
     remove() {

@@ -45,9 +45,9 @@ function streetLayers(palette) {
     halo,
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 380,
+      'symbol-spacing': 180,
       'text-size': byZoom(14, 10, 18, 13),
-      'text-padding': 8,
+      'text-max-angle': 35,
     },
   };
   return [

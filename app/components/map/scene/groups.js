@@ -4,8 +4,8 @@ import { CHOSEN_SIZE, clusterSize, placeSize } from './sizes';
 import { clash, disc } from './space';
 
 const CLUSTER_RADIUS = 54;
-// A neighbour with this share of a place's score is too important to hide behind it.
-const RIVAL_SHARE = 0.6;
+// A place stands alone only if what it would hide has less than these shares of its score, singly and in all.
+const HIDDEN_SHARE = { each: 0.6, all: 1.2 };
 
 const sum = (spots, of) => spots.reduce((total, spot) => total + of(spot), 0);
 const sizeOf = ({ place, chosen }) => Math.max(placeSize(place.trendScore), chosen ? CHOSEN_SIZE : 0);
@@ -19,6 +19,12 @@ export function groupOf(spots) {
     y: sum(spots, ({ y }) => y) / spots.length,
     size: spots.length > 1 ? clusterSize(score) : sizeOf(spots[0]),
   };
+}
+
+function outshines(spot, spots) {
+  const shareOf = ({ place }) => place.trendScore / spot.place.trendScore;
+  const hidden = spots.filter((other) => other !== spot && clash(discOf(spot), discOf(other)));
+  return hidden.every((other) => shareOf(other) < HIDDEN_SHARE.each) && sum(hidden, shareOf) < HIDDEN_SHARE.all;
 }
 
 function cluster(spots, camera) {
@@ -48,11 +54,7 @@ function cluster(spots, camera) {
  * its neighbours stays out of the clusters, so that the places people are at keep their own icon.
  */
 export function groupSpots(spots, leaders, camera) {
-  const isRival = (spot, other) =>
-    other !== spot &&
-    other.place.trendScore >= spot.place.trendScore * RIVAL_SHARE &&
-    clash(discOf(spot), discOf(other));
-  const alone = leaders.filter((spot) => spot.chosen || !spots.some((other) => isRival(spot, other)));
+  const alone = leaders.filter((spot) => spot.chosen || outshines(spot, spots));
   const rest = spots.filter((spot) => !alone.includes(spot));
   return [...alone.map((spot) => [spot]), ...cluster(rest, camera)].sort((a, b) => a[0].rank - b[0].rank).map(groupOf);
 }

@@ -11,6 +11,7 @@ import { around, clash, createSpace, disc } from './space';
 export const MARGIN = 90;
 
 const DOTS_FROM_ZOOM = 13.5;
+const ALL_NAMES_FROM_ZOOM = ZOOM.street + 0.6;
 const CLOSE_FROM_ZOOM = ZOOM.street - 0.2;
 // Quiet dots are a hint of what is there, and keep well apart so as not to compete.
 const DOT_ROOM = 30;
@@ -77,7 +78,7 @@ function createLayout({ camera, frame, labelWidth, covered = [] }) {
       if (shape) add(dotPin(spot.place, shape));
     },
     label(pin) {
-      const text = pin.places[0].name;
+      const text = pin.places.length > 1 ? `Near ${pin.places[0].name}` : pin.places[0].name;
       const shape = space.claim(labelShapes(pin.shape, labelWidth(text)).filter(isWhole));
       if (shape) add(labelPin(pin, text, shape));
     },
@@ -127,7 +128,9 @@ export function buildScene(input) {
 
   const quiet = camera.zoom >= DOTS_FROM_ZOOM ? spots.filter((spot) => !isProminent(spot)) : [];
   if (isClose) {
-    placeAll(quiet.map((spot) => groupOf([spot]))).forEach(layout.label);
+    const icons = placeAll(quiet.map((spot) => groupOf([spot])));
+    // The streets' own names need room too, until the map is close enough to hold both.
+    (camera.zoom >= ALL_NAMES_FROM_ZOOM ? icons : icons.slice(0, leaderCount * 1.5)).forEach(layout.label);
   } else {
     crowdedOut.push(...quiet);
   }

@@ -1,7 +1,7 @@
 import { pointsBetween } from './camera';
 
 // Discs may tuck a little under a hotter one, as their rims keep them apart. Nothing may touch a label.
-const TUCK = 0.82;
+const TUCK = 0.94;
 
 export const disc = ({ x, y }, size) => ({ x, y, width: size, height: size, round: true });
 

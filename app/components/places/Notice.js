@@ -1,0 +1,37 @@
+import { makeStyles } from '../../hooks/useTheme';
+import Button from '../Button';
+import Card from '../Card';
+import Text from '../Text';
+
+/** One line of news and what to do about it, short enough for the sheet on a small phone. `action` is a Button's props. */
+export default function Notice({ message, action, style }) {
+  const styles = useStyles();
+  return (
+    <Card style={[styles.line, style]}>
+      <Text variant="caption" tone="secondary" style={styles.words}>
+        {message}
+      </Text>
+      <Button compact {...action} />
+    </Card>
+  );
+}
+
+/** Says that a refresh failed, beside the older data that is still shown. */
+export function RetryNotice({ error, onRetry, style }) {
+  const message = error.code === 'offline' ? 'These scores may be out of date.' : error.message;
+  const action = { kind: 'secondary', icon: 'refresh', title: 'Retry', onPress: () => onRetry() };
+  return <Notice {...{ message, action, style }} />;
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.xs,
+    paddingLeft: space.lg,
+    borderRadius: radius.xl,
+    boxShadow: 'none',
+  },
+  words: { flex: 1 },
+}));
