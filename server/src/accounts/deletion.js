@@ -1,4 +1,5 @@
 import { DAY, MINUTE } from '@hereabouts/core/time';
+import { sql } from 'kysely';
 
 // We promise seven days. The day in hand covers a server that is down when the time comes.
 const ERASE_AFTER = 6 * DAY;
@@ -38,6 +39,18 @@ export function createDeletion(site) {
       }
     }
   });
+
+  // Somebody who never set up a profile, and is signed in nowhere, has left nothing but their address.
+  jobs.every('purge-unfinished-accounts', DAY, () =>
+    db
+      .deleteFrom('users')
+      .where('handle', 'is', null)
+      .where('status', '!=', 'deletionRequested')
+      .where('createdAt', '<', clock.now() - DAY)
+      .where(sql`not exists (select from sessions where user_id = users.id)`)
+      .where(sql`not exists (select from auth_codes where user_id = users.id)`)
+      .execute(),
+  );
 
   return {
     async request(userId) {

@@ -46,9 +46,12 @@ test('the code arrives through a real SMTP server, and a refusal by it is shown'
   assert.equal((await exchange(await asked.submit('/auth/code', { code }))).status, 200);
 
   server.expectErrors = true;
-  const refused = await page.submit('/auth/email', { email: 'nobody@example.com' });
-  assert.equal(refused.status, 503);
-  assert.match(refused.html, /value="nobody@example.com".*We could not send the code/s);
+  // More often than an address may be sent codes: those that never left do not count.
+  for (let attempt = 0; attempt < 6; attempt++) {
+    const refused = await page.submit('/auth/email', { email: 'nobody@example.com' });
+    assert.equal(refused.status, 503);
+    assert.match(refused.html, /value="nobody@example.com".*We could not send the code/s);
+  }
   assert.match(server.logs.join(), /could not be mailed/);
   assert.doesNotMatch(server.logs.join(), /nobody@/);
 });

@@ -225,5 +225,7 @@ describe('the token exchange', () => {
     assertRefused(await refresh(body.refresh_token));
     await server.advance(0);
     for (const table of ['sessions', 'authCodes', 'emailCodes']) assert.deepEqual(await rowsOf(table), [], table);
+    await server.advance(DAY);
+    assert.deepEqual((await rowsOf('users')).map(({ handle }) => handle).sort(), ['ana', 'known', 'seldom']);
   });
 });

@@ -72,7 +72,9 @@ export function createEmailCodes(site) {
       try {
         await deliver({ email, code, deleting });
       } catch (error) {
-        // The code stays, and counts: a relay that timed out may yet deliver it. Its answer may quote the address.
+        // An outage must not use up somebody's codes, but a code that was guessed at still counts.
+        await db.deleteFrom('emailCodes').where('id', '=', id).where('tries', '=', 0).execute();
+        // The relay's own words may quote the address.
         const { code: cause, command, responseCode } = error;
         log.error({ cause, command, responseCode }, 'a sign-in code could not be mailed; check SMTP_URL');
         throw new Refusal(503, 'unavailable', 'We could not send the code. Check the address, or try again soon.');
