@@ -11,19 +11,15 @@ import { createWriter } from './writer.js';
 
 /** Tells notifications, about once a second and never with text, which rooms this server has stored messages in. */
 function reportActivity(site, rooms) {
-  const lastIds = new Map();
   const note = createDigest(site, SECOND, async (changes) => {
-    for (const [cell, senderIds] of changes) {
+    for (const [cell, { userIds, lastMessageId }] of changes) {
       const label = await rooms.label(cell);
-      const lastMessageId = lastIds.get(cell);
-      lastIds.delete(cell);
-      if (lastMessageId) site.bus.publish('chat-activity', { cell, label, senderIds: [...senderIds], lastMessageId });
+      site.bus.publish('chat-activity', { cell, label, senderIds: [...userIds], lastMessageId });
+      // If a later room's label fails, the retry must not repeat this one.
+      changes.delete(cell);
     }
   });
-  return ({ id, chatId, senderId }) => {
-    lastIds.set(chatId, id);
-    note(chatId, senderId);
-  };
+  return ({ id, chatId, senderId }) => note(chatId, senderId, id);
 }
 
 /** The area chats' rules and storage. What happens here reaches open sockets as bus events, which `live` hears. */

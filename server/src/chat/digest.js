@@ -1,6 +1,6 @@
 /**
- * Gathers who changed each room, and hands `report` a map from cell to user ids after `delay` ms. Reports never
- * overlap, so however busy a room is, it costs one report a delay.
+ * Gives `note(cell, userId, messageId)`, which gathers who changed each room. After `delay` ms, `report` gets a map from
+ * cell to `{userIds, lastMessageId}`. Reports never overlap, so however busy a room is, it costs one report a delay.
  */
 export function createDigest({ log, onClose }, delay, report) {
   let gathered = new Map();
@@ -20,15 +20,17 @@ export function createDigest({ log, onClose }, delay, report) {
       await report(changes);
     } catch (err) {
       log.warn({ err }, 'room activity could not be reported, and will be tried again');
-      for (const [cell, userIds] of changes) userIds.forEach((userId) => note(cell, userId));
+      for (const [cell, { userIds, lastMessageId }] of changes) userIds.forEach((id) => note(cell, id, lastMessageId));
     }
     timer = null;
     schedule();
   }
 
-  function note(cell, userId) {
-    if (!gathered.has(cell)) gathered.set(cell, new Set());
-    gathered.get(cell).add(userId);
+  function note(cell, userId, messageId = '') {
+    if (!gathered.has(cell)) gathered.set(cell, { userIds: new Set(), lastMessageId: '' });
+    const change = gathered.get(cell);
+    change.userIds.add(userId);
+    if (messageId > change.lastMessageId) change.lastMessageId = messageId;
     schedule();
   }
 

@@ -52,6 +52,7 @@ export function createPartitions({ db }) {
       const keptFrom = hourOf(now - LIFETIME);
       const due = await db.selectFrom('chatPartitions').select('startsAt').where('startsAt', '<', keptFrom).execute();
       if (due.length === 0) return;
+      readyHour = undefined;
       const hours = due.map(({ startsAt }) => startsAt);
       await db.transaction().execute(async (trx) => {
         // The whole chat queues behind a drop that waits for a long reader, such as pg_dump. Better to try again.

@@ -4,8 +4,9 @@ import { sql } from 'kysely';
 import { authorVisibleTo, visibleTo } from '../safety/visibility.js';
 import { firstIdAt, timeOfId } from './id-times.js';
 
-/** Unread and last-hour counts stop here, so that a packed room costs no more to list than a lively one. */
-export const MOST_COUNTED = 100;
+// Counts stop here, so that a packed room costs no more to list than a lively one.
+export const MOST_UNREAD = 100;
+const MOST_LAST_HOUR = 50;
 
 const sendKey = (chatId, senderId, clientId) =>
   sql`sha256(convert_to(${chatId}::text || ${senderId}::text || ' ' || ${clientId}::text, 'UTF8'))`;
@@ -79,7 +80,7 @@ export async function readActivity(db, cells, { viewerId, now }) {
         select max(created_at) as last_message_at,
           count(*) filter (where created_at > ${now - HOUR}) as messages_last_hour,
           coalesce(array_agg(distinct sender_id), '{}') as sender_ids
-        from (${newestIn(sql`room.id`, { viewerId, now, limit: MOST_COUNTED })}) newest
+        from (${newestIn(sql`room.id`, { viewerId, now, limit: MOST_LAST_HOUR })}) newest
       ) recent
     order by room.position`.execute(db);
   return rows;
@@ -89,7 +90,7 @@ export async function readActivity(db, cells, { viewerId, now }) {
 export async function readUnreadCounts(db, cells, { viewerId, now }) {
   const where = sql`id > coalesce(mark.message_id, '') and sender_id <> ${viewerId}`;
   const { rows } = await sql`
-    select (select count(*) from (${newestIn(sql`room.id`, { viewerId, now, limit: MOST_COUNTED, where })}) unread)
+    select (select count(*) from (${newestIn(sql`room.id`, { viewerId, now, limit: MOST_UNREAD, where })}) unread)
     from unnest(${cells}::text[]) with ordinality as room (id, position)
       left join chat_reads mark on mark.user_id = ${viewerId} and mark.chat_id = room.id
     order by room.position`.execute(db);

@@ -5,8 +5,12 @@ import { insertMessages } from './queries.js';
 const MOST_IN_GROUP = 1000;
 const MOST_WAITING = 20_000;
 
-// PostgreSQL's classes for bad data, a broken constraint and a deadlock. After these, nothing was committed.
-const wasRolledBack = (error) => error instanceof Refusal || /^(22|23|40)\w{3}$/.test(error.code);
+// PostgreSQL's classes for bad data, a broken constraint and a deadlock.
+const blamesAMessage = ({ code }) => /^(22|23|40)\w{3}$/.test(code);
+
+// Any answer from the database but a lost link (08, 57P) means a rollback, as does never having reached it.
+const mayHaveCommitted = (error) =>
+  !(error instanceof Refusal) && error.syscall !== 'connect' && !/^(?!08|57P|E)[\dA-Z]{5}$/.test(error.code);
 
 /**
  * Commits messages in groups, in the order given: whatever arrives during one commit shares the next, so the disk is
@@ -38,10 +42,10 @@ export function createWriter({ db, bus, media }, partitions, onStored) {
       for (const { message, resolve } of group) resolve(!repeats.has(message.id));
     } catch (error) {
       if (!(error instanceof Refusal)) partitions.doubt();
-      if (!wasRolledBack(error)) {
+      if (mayHaveCommitted(error)) {
         // The commit may have gone through with its answer lost, so these rooms' clients must look for themselves.
         bus.publish('chat-in-doubt', [...new Set(messages.map(({ chatId }) => chatId))]);
-      } else if (group.length > 1) {
+      } else if (blamesAMessage(error) && group.length > 1) {
         // Halving finds the message at fault, and lets its neighbours through.
         const half = group.length >> 1;
         await commit(group.slice(0, half));

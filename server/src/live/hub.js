@@ -4,12 +4,22 @@ import { createWatchers } from './watchers.js';
 /** This server's open links: by person, by room, and by the map area that they follow. */
 export function createHub() {
   const links = new Set();
-  // Each is `{id, links, blocked}`. The blocks are kept here so that a broadcast never has to wait.
+  // Each is `{id, links, blocked, refresh}`. The blocks are kept here so that a broadcast never has to wait.
   const people = new Map();
   const rooms = new Groups();
   const watchers = createWatchers();
 
+  function remove(link) {
+    if (!links.delete(link)) return;
+    const { person } = link;
+    person.links = person.links.filter((other) => other !== link);
+    if (person.links.length === 0) people.delete(person.id);
+    rooms.delete(link.cell, link);
+    watchers.release(link);
+  }
+
   return {
+    remove,
     links,
     people,
     watchers,
@@ -17,20 +27,19 @@ export function createHub() {
     linksIn: (cell) => rooms.get(cell),
 
     add(link, userId, blocked) {
-      if (!people.has(userId)) people.set(userId, { id: userId, links: [], blocked });
+      if (!people.has(userId)) people.set(userId, { id: userId, links: [], blocked, refresh: null });
       link.person = people.get(userId);
       link.person.links = link.person.links.concat(link);
       links.add(link);
       if (link.cell) rooms.add(link.cell, link);
     },
 
-    remove(link) {
-      const { person } = link;
-      person.links = person.links.filter((other) => other !== link);
-      if (person.links.length === 0) people.delete(person.id);
-      links.delete(link);
-      rooms.delete(link.cell, link);
-      watchers.release(link);
+    /** Closes links and forgets them at once, so that a holder who comes straight back starts afresh. */
+    dismiss(some, code) {
+      for (const link of some) {
+        link.close(code);
+        remove(link);
+      }
     },
   };
 }

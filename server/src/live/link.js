@@ -3,13 +3,19 @@ import { frameBytes } from './framing.js';
 /** A socket that has this much waiting for it is cut off. It will reconnect and fetch what it missed. */
 const MOST_BUFFERED = 2 * 1024 * 1024;
 const CLOSE_WITHIN = 2000;
+const WRITES_A_TURN = 256;
+// Below this, copying chunks together costs less than handing them over one by one.
+const WORTH_COPYING = 4096;
 
-let unflushed = [];
+const unflushed = [];
 
-function flushAll() {
-  const links = unflushed;
-  unflushed = [];
-  for (const link of links) link.flush();
+/**
+ * Links take turns, a slice at a time, so that reads and commits go on during a large broadcast. The busier the server,
+ * the longer a link waits and the more frames its one write carries: load makes delivery cheaper.
+ */
+function flushSome() {
+  for (const link of unflushed.splice(0, WRITES_A_TURN)) link.flush();
+  if (unflushed.length > 0) setImmediate(flushSome);
 }
 
 /**
@@ -42,7 +48,7 @@ export class Link {
   write(bytes) {
     if (this.#pending) return void this.#pending.push(bytes);
     this.#pending = [bytes];
-    if (unflushed.push(this) === 1) setImmediate(flushAll);
+    if (unflushed.push(this) === 1) setImmediate(flushSome);
   }
 
   send(frame) {
@@ -54,6 +60,8 @@ export class Link {
     this.#pending = null;
     if (!chunks || !this.isOpen || this.dropIfBehind()) return;
     if (chunks.length === 1) return void this.#socket.write(chunks[0]);
+    const size = chunks.reduce((sum, { length }) => sum + length, 0);
+    if (size < WORTH_COPYING) return void this.#socket.write(Buffer.concat(chunks, size));
     this.#socket.cork();
     for (const chunk of chunks) this.#socket.write(chunk);
     this.#socket.uncork();

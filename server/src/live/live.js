@@ -34,13 +34,13 @@ export function createLive(site) {
   }
 
   bus.on('user-frame', ({ userId, frame, sessionId }) => sendHere(userId, frame, sessionId));
-  bus.on('gap', () => hub.links.forEach((link) => link.close(CLOSE_CODES.resync)));
+  bus.on('gap', () => hub.dismiss(hub.links, CLOSE_CODES.resync));
   bus.on('session-ended', ({ sessionId }) => {
-    for (const link of hub.links) if (link.sessionId === sessionId) link.close(CLOSE_CODES.signedOut);
+    for (const link of hub.links) if (link.sessionId === sessionId) hub.dismiss([link], CLOSE_CODES.signedOut);
   });
   bus.on('user-status', ({ userId, status }) => {
     sendHere(userId, { type: 'account', status });
-    if (status === 'deletionRequested') hub.linksOf(userId).forEach((link) => link.close(CLOSE_CODES.signedOut));
+    if (status === 'deletionRequested') hub.dismiss(hub.linksOf(userId), CLOSE_CODES.signedOut);
   });
 
   // A handshake is not in the hub yet, so it would miss these. It checks again if any came while it waited.
@@ -99,7 +99,7 @@ export function createLive(site) {
       for (const link of hub.links) link.dismissed = true;
       await site.chat.settled();
       const closed = [...hub.links].map(({ ws }) => new Promise((resolve) => ws.once('close', resolve)));
-      for (const link of hub.links) link.close(GOING_AWAY);
+      hub.dismiss(hub.links, GOING_AWAY);
       await Promise.all(closed);
     },
   };

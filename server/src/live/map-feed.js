@@ -1,8 +1,8 @@
 import { cellCentre } from '@hereabouts/core/cells';
+import { LRUCache } from 'lru-cache';
 import { createDigest } from '../chat/digest.js';
 import { frameBytes } from './framing.js';
-import { Groups } from './groups.js';
-import { overlaps } from './room-feed.js';
+import { Groups, overlaps } from './groups.js';
 
 // Expiry is noticed up to 2 s late, and a `room` frame is due within 3 s.
 const ROOM_FRAME_DELAY = 750;
@@ -11,9 +11,13 @@ const ROOMS_A_QUERY = 20;
 
 /** Sends `trend` frames to the maps within 3 km of each place. */
 export function feedTrends({ bus }, { watchers }) {
+  // Racing check-ins may publish out of order, and a map must not be left with the earlier score.
+  const versions = new LRUCache({ max: 10_000 });
   bus.on('trend', ({ places }) => {
     const byArea = new Groups();
     for (const place of places) {
+      if (place.version < versions.get(place.placeId)) continue;
+      versions.set(place.placeId, place.version);
       let bytes;
       for (const area of watchers.around(place)) byArea.add(area, (bytes ??= frameBytes({ ...place, type: 'trend' })));
     }
@@ -52,7 +56,7 @@ export function feedRoomActivity(site, hub) {
     const cells = [...changes.keys()].filter((cell) => audience(cell).size > 0);
     while (cells.length > 0) {
       const rooms = await chat.rooms.activity(null, cells.splice(0, ROOMS_A_QUERY));
-      await Promise.all(rooms.map((room) => tell(room, changes.get(room.id))));
+      await Promise.all(rooms.map((room) => tell(room, changes.get(room.id).userIds)));
     }
   });
 

@@ -1,7 +1,11 @@
+import { SECOND } from '@hereabouts/core/time';
 import { ClientId } from '@hereabouts/core/wire/common';
 import { ClientFrame } from '@hereabouts/core/wire/frames';
-import { Refusal, invalid, unauthorized } from '../errors.js';
+import { Refusal, invalid, rateLimited, unauthorized } from '../errors.js';
 import { toRefusal } from '../http/failures.js';
+
+// Each of these costs a commit, and a user may hold many sockets.
+const JOINS_AND_DELETES = { burst: 300, interval: SECOND / 2 };
 
 function parseJson(text) {
   try {
@@ -22,7 +26,7 @@ function check(given) {
  * Gives `handle(link, text, earlier)`, which answers one frame from a client and never rejects. `earlier` is a promise
  * of the answers to the link's sends so far, and it resolves with `{answered}`, the same for the next frame.
  */
-export function createRequests({ chat, clock, log, users }, hub) {
+export function createRequests({ chat, clock, limiter, log, users }, hub) {
   async function userInRoom(link) {
     if (!link.cell) throw invalid('Open the socket with ?chat=<cell> to do that.');
     const user = await users.get(link.person.id);
@@ -30,11 +34,20 @@ export function createRequests({ chat, clock, log, users }, hub) {
     return user;
   }
 
+  async function spend(link) {
+    const wait = await limiter.take(`socket-writes:${link.person.id}`, JOINS_AND_DELETES);
+    if (wait) throw rateLimited(wait);
+  }
+
   const handlers = {
-    join: async (link) => chat.join(await userInRoom(link), link.cell),
+    async join(link) {
+      await spend(link);
+      await chat.join(await userInRoom(link), link.cell);
+    },
     watch: (link, { cell }) => link.isOpen && hub.watchers.watch(link, cell),
     ping: (link) => link.send({ type: 'pong', serverTime: clock.now() }),
     async delete(link, { id }) {
+      await spend(link);
       const cell = await chat.deleteOwn(link.person.id, id);
       if (cell !== link.cell) link.send({ type: 'removed', id });
     },

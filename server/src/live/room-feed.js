@@ -1,25 +1,12 @@
 import { CLOSE_CODES } from '@hereabouts/core/wire/frames';
-import { frameBytes, toWire, wireBytes } from './framing.js';
-import { Groups } from './groups.js';
+import { frameBytes, messageBytes } from './framing.js';
+import { Groups, overlaps } from './groups.js';
 
 // When a block changes more of a room than this, the client is better off fetching it again.
 const MOST_REPLAYED = 500;
 
 const removalEntry = ({ id, senderId }) => ({ senderId, bytes: frameBytes({ type: 'removed', id }) });
-
-/** Only its sender is told a message's clientId, so they get bytes of their own. */
-function messageEntry(message) {
-  const frame = toWire({ type: 'message', ...message });
-  const ownBytes = frame.clientId === undefined ? undefined : wireBytes(frame);
-  frame.clientId = undefined;
-  return { senderId: message.senderId, bytes: wireBytes(frame), ownBytes };
-}
-
-export function overlaps(some, others) {
-  if (some.size > others.size) return overlaps(others, some);
-  for (const one of some) if (others.has(one)) return true;
-  return false;
-}
+const messageEntry = (message) => ({ senderId: message.senderId, ...messageBytes(message) });
 
 /** Everyone gets the same block of bytes, except that a sender or a blocker gets it with some frames cut out. */
 function broadcast(links, entries) {
@@ -61,13 +48,13 @@ export function feedRooms({ bus, chat, visibility }, hub) {
   bus.on('chat-restored', relay(messageEntry));
   bus.on('chat-removed', relay(removalEntry));
   bus.on('chat-in-doubt', (cells) => {
-    for (const cell of cells) hub.linksIn(cell).forEach((link) => link.close(CLOSE_CODES.resync));
+    for (const cell of cells) hub.dismiss(hub.linksIn(cell), CLOSE_CODES.resync);
   });
 
   /** A block is never announced: the other side's messages leave, or come back, as any message does. */
   async function replay(link, senderIds) {
     const messages = await chat.history.sentBy(senderIds, link.cell, MOST_REPLAYED);
-    if (messages.length === MOST_REPLAYED) return link.close(CLOSE_CODES.resync);
+    if (messages.length === MOST_REPLAYED) return hub.dismiss([link], CLOSE_CODES.resync);
     for (const message of messages) {
       link.write((link.person.blocked.has(message.senderId) ? removalEntry : messageEntry)(message).bytes);
     }
@@ -80,7 +67,7 @@ export function feedRooms({ bus, chat, visibility }, hub) {
       const changed = [...before, ...after].filter((id) => before.has(id) !== after.has(id));
       if (changed.length > 0) await Promise.all(person.links.map((link) => link.cell && replay(link, changed)));
     } catch (error) {
-      person.links.forEach((link) => link.close(CLOSE_CODES.resync));
+      hub.dismiss(person.links, CLOSE_CODES.resync);
       throw error;
     }
   }

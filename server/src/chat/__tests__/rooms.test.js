@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { chatter, freshSpot } from '../../../testing/chat.js';
 import { startTestServer } from '../../../testing/server.js';
 import { timeOrderedId } from '../../ids.js';
-import { MOST_COUNTED, insertMessages, newestIn } from '../queries.js';
+import { MOST_UNREAD, insertMessages, newestIn } from '../queries.js';
 
 const server = await startTestServer({ env: { SEND_BURST: '1000' } });
 after(() => server.close());
@@ -143,7 +143,7 @@ test('a room of 10,000 is opened by reading one page of rows, with or without st
     texts(await ann.history()),
     Array.from({ length: 100 }, (_, n) => `m${9900 + n}`),
   );
-  assert.equal((await ann.room()).unreadCount, MOST_COUNTED);
+  assert.equal((await ann.room()).unreadCount, MOST_UNREAD);
 
   // Too much of the room changes for frames, so the client is sent back to the history.
   await ann.post('/blocks', { userId: bob.id });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { cellAt, cellCentre, neighbours } from '@hereabouts/core/cells';
 import { DAY, HOUR, MINUTE, SECOND } from '@hereabouts/core/time';
+import { CLOSE_CODES } from '@hereabouts/core/wire/frames';
 import { sql } from 'kysely';
 import { chatter, freshSpot } from '../../../testing/chat.js';
 import { startTestServer } from '../../../testing/server.js';
@@ -173,6 +174,37 @@ test('one bad message fails alone, and its group is stored in order', async (t) 
   await ann.settle();
   assert.deepEqual(texts(ann.ofType('message')), ['a', 'b', 'c']);
   assert.deepEqual(texts(await ann.history()), ['a', 'b', 'c']);
+});
+
+test('a database that refuses gives an error, and one whose answer is lost sends the room back to the history', async (t) => {
+  const [ann, bob] = await pair();
+  await ann.say('first');
+  const executor = server.site.db.getExecutor();
+  const execute = executor.executeQuery.bind(executor);
+  let failure = { code: '53100' };
+  t.mock.method(executor, 'executeQuery', async (query, ...rest) => {
+    if (!query.sql.includes('insert into messages')) return execute(query, ...rest);
+    if (failure.code === 'ECONNRESET') await execute(query, ...rest);
+    throw Object.assign(new Error('simulated'), failure);
+  });
+  server.expectErrors = true;
+  t.after(() => (server.expectErrors = false));
+
+  assert.equal((await ann.say('disk full')).code, 'unavailable');
+  failure = { code: 'ECONNRESET' };
+  ann.send({ type: 'send', text: 'in doubt' });
+  assert.equal(await bob.closed, CLOSE_CODES.resync);
+  assert.deepEqual([texts(bob.ofType('message')), texts(await bob.history())], [['first'], ['first', 'in doubt']]);
+});
+
+test('sending works after the clock is set back into an hour that was erased', async () => {
+  const spot = freshSpot();
+  const ann = await chatter(server, spot);
+  await ann.say('erased');
+  await server.advance(2 * DAY);
+  await server.advance(-2 * DAY);
+  await ann.say('new');
+  assert.deepEqual(texts(await ann.history()), ['new']);
 });
 
 test('notifications hear who wrote in which room, and never what', async () => {

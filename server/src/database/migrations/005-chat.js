@@ -40,4 +40,7 @@ export default [
     message_id text collate "C" not null,
     primary key (user_id, chat_id)
   )`,
+
+  // Every message that is read is checked against the few people who are leaving.
+  `create index users_leaving on users (id) where status = 'deletionRequested'`,
 ];

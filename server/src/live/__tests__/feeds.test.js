@@ -45,6 +45,19 @@ describe('maps', () => {
     assert.deepEqual([...far.ofType('trend'), ...moved.ofType('trend')], []);
   });
 
+  test('a score that was overtaken on its way is not sent', async () => {
+    const spot = freshSpot();
+    const map = await watcher(spot);
+    const place = { ...spot, placeId: 'raced', checkins24h: 1, direction: 'rising' };
+    for (const version of [1, 3, 2])
+      server.site.bus.publish('trend', { places: [{ ...place, version, trendScore: version }] });
+    await map.settle();
+    assert.deepEqual(
+      map.ofType('trend').map(({ trendScore }) => trendScore),
+      [1, 3],
+    );
+  });
+
   test('a map sees a place trend across 180°', async () => {
     const map = await watcher({ lat: -16.8, lon: 179.9995 });
     const placeId = await checkInAt({ lat: -16.8, lon: -179.9995 });
