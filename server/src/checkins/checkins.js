@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { metresBetween } from '@hereabouts/core/distance';
 import { CHECK_IN_INTERVAL, CHECK_IN_RADIUS_M } from '@hereabouts/core/limits';
-import { Refusal, notFound, suspended, unauthorized } from '../errors.js';
+import { TREND_WINDOW } from '@hereabouts/core/trend';
+import { writeAs } from '../accounts/write-as.js';
+import { Refusal, notFound, suspended } from '../errors.js';
 import { hourlyCheckins } from '../places/chart.js';
 
 // Rounded up, so that a refusal never reads "150 m".
@@ -16,7 +18,7 @@ const tooSoon = (retryAt) =>
   });
 
 export function createCheckins(site) {
-  const { db, clock, users, places, trends } = site;
+  const { db, clock, places, trends } = site;
 
   /** When the user may next check in at the place, or null if they may now. */
   async function nextAllowedAt(userId, placeId, from = db) {
@@ -30,24 +32,25 @@ export function createCheckins(site) {
   }
 
   /** The check-in, its points and the place's score are committed together. The position never gets this far. */
-  async function record(trx, userId, placeId) {
-    const user = await users.lock(trx, userId);
-    if (!user || user.status === 'deletionRequested') throw unauthorized();
+  async function record(trx, user, placeId) {
     if (user.status === 'suspended') throw suspended();
-    const retryAt = await nextAllowedAt(userId, placeId, trx);
+    const retryAt = await nextAllowedAt(user.id, placeId, trx);
     if (retryAt) throw tooSoon(retryAt);
 
     const at = clock.now();
-    await trx.insertInto('checkins').values({ id: randomUUID(), userId, placeId, createdAt: at }).execute();
+    await trx.insertInto('checkins').values({ id: randomUUID(), userId: user.id, placeId, createdAt: at }).execute();
     const earned = await site.progress.recordCheckIn(trx, { user, placeId, at });
     // Last, because everyone who checks in at this place queues for its row from here until the commit.
-    return { at, earned, changes: await trends.recount(trx, placeId) };
+    const [place] = await trends.recount(trx, [placeId]);
+    return { at, earned, place };
   }
 
   /** Nobody else's page shows a check-in, so there is nothing to hide first: a leaving user's go at once. */
   async function erase(userId) {
-    const gone = await db.deleteFrom('checkins').where('userId', '=', userId).returning('placeId').execute();
-    await trends.refresh([...new Set(gone.map(({ placeId }) => placeId))]);
+    const since = clock.now() - TREND_WINDOW;
+    const gone = await db.deleteFrom('checkins').where('userId', '=', userId).returningAll().execute();
+    const scored = gone.filter(({ createdAt }) => createdAt > since).map(({ placeId }) => placeId);
+    await trends.refresh([...new Set(scored)]);
   }
   site.content.checkin = { withdrawAuthor: erase, eraseAuthor: erase };
 
@@ -61,10 +64,8 @@ export function createCheckins(site) {
       // Negated, so that a position that is not a number is refused too.
       if (!(metres <= CHECK_IN_RADIUS_M)) throw tooFar(metres);
 
-      const { at, earned, changes } = await db.transaction().execute((trx) => record(trx, user.id, placeId));
-      await Promise.all([trends.announce(changes), earned.announce()]);
-
-      const place = changes.length ? { ...found, ...changes[0] } : await places.get(placeId);
+      const { at, earned, place } = await writeAs(site, user.id, (trx, locked) => record(trx, locked, placeId));
+      await Promise.all([trends.announce([place]), earned.announce()]);
       return {
         pointsAwarded: earned.pointsAwarded,
         badges: earned.badges,

@@ -7,7 +7,7 @@ const DONE = { ok: true };
 /**
  * Adds `app.serve(endpoint, [options], handler)`, which serves one of core's endpoints with its schemas and its guard.
  * The handler gets Fastify's request, with `user` and `sessionId`. Its result goes out through the reply schema, so a
- * column cannot leak by accident; a string goes out as it is, for replies that were serialised once and cached.
+ * column cannot leak by accident; a string or a buffer goes out as it is, for replies that were serialised once and cached.
  *
  * A route added in Fastify's own way names its `access` and `limit` in `config`. `app.routeTable` lists them all.
  */
@@ -47,7 +47,7 @@ export function useEndpoints(app, site) {
       },
       async handler(request, response) {
         const result = (await handler(request, response)) ?? DONE;
-        if (typeof result === 'string') response.type('application/json; charset=utf-8');
+        if (typeof result === 'string' || Buffer.isBuffer(result)) response.type('application/json; charset=utf-8');
         return result;
       },
       ...options,

@@ -1,6 +1,6 @@
 import { cellCentre } from '@hereabouts/core/cells';
-import { LRUCache } from 'lru-cache';
 import { createDigest } from '../chat/digest.js';
+import { createNewsCheck } from '../places/news.js';
 import { frameBytes } from './framing.js';
 import { Groups, overlaps } from './groups.js';
 
@@ -11,13 +11,11 @@ const ROOMS_A_QUERY = 20;
 
 /** Sends `trend` frames to the maps within 3 km of each place. */
 export function feedTrends({ bus }, { watchers }) {
-  // Racing check-ins may publish out of order, and a map must not be left with the earlier score.
-  const versions = new LRUCache({ max: 10_000 });
+  const isNews = createNewsCheck();
   bus.on('trend', ({ places }) => {
     const byArea = new Groups();
     for (const place of places) {
-      if (place.version < versions.get(place.placeId)) continue;
-      versions.set(place.placeId, place.version);
+      if (!isNews(place.placeId, place.version)) continue;
       let bytes;
       for (const area of watchers.around(place)) byArea.add(area, (bytes ??= frameBytes({ ...place, type: 'trend' })));
     }

@@ -1,7 +1,8 @@
 import { cellAt } from '@hereabouts/core/cells';
 import { CITY_MOVE_INTERVAL } from '@hereabouts/core/limits';
+import { writeAs } from '../accounts/write-as.js';
 import { createCache } from '../cluster/cache.js';
-import { Refusal, unauthorized } from '../errors.js';
+import { Refusal } from '../errors.js';
 import { cityAt } from './cities.js';
 import { openIpLookup } from './ip-lookup.js';
 import { findLargestCity } from './largest-city.js';
@@ -24,9 +25,7 @@ export async function createLocation(site) {
 
   /** Sets the fields that `decide` gives for the locked user, and takes their points along if their city changes. */
   async function rehome(userId, decide) {
-    const moved = await db.transaction().execute(async (trx) => {
-      const user = await users.lock(trx, userId);
-      if (!user) throw unauthorized();
+    const moved = await writeAs(site, userId, async (trx, user) => {
       const fields = decide(user);
       if (!fields) return null;
       await trx.updateTable('users').set(fields).where('id', '=', userId).execute();

@@ -4,7 +4,7 @@ import { MAP_MARKER_COUNT } from '@hereabouts/core/limits';
 import { sql } from 'kysely';
 import { invalid } from '../errors.js';
 import { anyBox, inBox } from './geography.js';
-import { TRENDS, listedPlaces } from './listed.js';
+import { TRENDS, listedPlaces, readList } from './listed.js';
 
 const KM2 = 1e6;
 /** Up to this size a view shows quiet places too: a phone's screen that spans a town centre. */
@@ -36,5 +36,5 @@ export async function findInView(db, { southWest, northEast, category }) {
     .where(anyBox(view, size > WIDE_VIEW ? between : inBox))
     .orderBy('trendScore', 'desc')
     .orderBy('id');
-  return (size > SMALL_VIEW ? inView.where(TRENDS).limit(MAP_MARKER_COUNT) : inView.limit(MOST_PLACES)).execute();
+  return readList(db, size > SMALL_VIEW ? inView.where(TRENDS).limit(MAP_MARKER_COUNT) : inView.limit(MOST_PLACES));
 }

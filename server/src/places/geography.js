@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 const degrees = (angle) => (angle * 180) / Math.PI;
 
 // About ten centimetres, so that rounding never leaves out a point on the edge.
-export const MARGIN = 1e-6;
+const MARGIN = 1e-6;
 
 /** The bounds that hold a circle. `west` and `east` run past 180° where it does, and span the globe round a pole. */
-export function boundsAround({ lat, lon }, metres) {
+function boundsAround({ lat, lon }, metres) {
   const angle = metres / EARTH_RADIUS_M;
   const height = degrees(angle) + MARGIN;
   const south = Math.max(lat - height, -90);
@@ -18,7 +18,7 @@ export function boundsAround({ lat, lon }, metres) {
 }
 
 /** Cuts bounds that run past 180° into a box on each side of it. */
-export function boxesOf(bounds) {
+function boxesOf(bounds) {
   const { west, east } = bounds;
   if (west < -180) return boxesOf({ ...bounds, west: west + 360, east: east + 360 });
   if (east <= 180) return [bounds];

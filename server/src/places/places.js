@@ -2,7 +2,7 @@ import { notFound } from '../errors.js';
 import { hourlyCheckins } from './chart.js';
 
 export function createPlaces(site) {
-  const { db, clock, trending } = site;
+  const { db, clock, location, trending, trends } = site;
   const get = (id) => db.selectFrom('places').selectAll().where('id', '=', id).executeTakeFirst();
 
   return {
@@ -16,18 +16,11 @@ export function createPlaces(site) {
       return { ...place, nextCheckInAt, hourlyCheckins: await hourlyCheckins(db, place, clock.now()) };
     },
 
-    /** Call after committing a change to these places. With no ids, any place may have come, moved or gone. */
-    async changed(placeIds) {
-      if (!placeIds) {
-        await Promise.all([trending.clear(), site.location.mapChanged()]);
-        return;
-      }
-      const places = await db
-        .selectFrom('places')
-        .select(['lat', 'lon'])
-        .where((where) => where('id', '=', where.fn.any(where.val(placeIds))))
-        .execute();
-      await trending.drop(places);
-    },
+    /**
+     * Call after committing a change to these places' ratings or names. Call it with no ids when places may have come,
+     * moved or changed category.
+     */
+    changed: (placeIds) =>
+      placeIds ? trends.refresh(placeIds) : Promise.all([trending.clear(), location.mapChanged()]),
   };
 }

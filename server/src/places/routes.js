@@ -6,15 +6,17 @@ import { searchNearby } from './search.js';
 export function placeRoutes(app, { db, users, places, trending }) {
   app.serve(getTrending, ({ user, query }) => trending.around(users.viewedCell(user, query.cell), query.category));
 
-  app.serve(getNearby, async ({ user, query }) => ({
-    places: await findNearby(db, users.viewedCell(user, query.cell), query.category),
-  }));
+  app.serve(
+    getNearby,
+    async ({ user, query }) => (await findNearby(db, users.viewedCell(user, query.cell), query.category)).reply,
+  );
 
-  app.serve(getPlacesInView, async ({ query }) => ({ places: await findInView(db, query) }));
+  app.serve(getPlacesInView, async ({ query }) => (await findInView(db, query)).reply);
 
-  app.serve(searchPlaces, async ({ user, query }) => ({
-    places: await searchNearby(db, users.viewedCell(user, query.cell), query.q),
-  }));
+  app.serve(
+    searchPlaces,
+    async ({ user, query }) => (await searchNearby(db, users.viewedCell(user, query.cell), query.q)).reply,
+  );
 
   app.serve(getPlace, ({ user, params }) => places.detail(params.id, user));
 }

@@ -9,12 +9,11 @@ const tally = (now) => sql`
   count(*) filter (where created_at > ${now - FRESH_WINDOW}) as lately,
   count(*) filter (where created_at > ${now - 2 * FRESH_WINDOW}) as since_earlier`;
 
-/** Counts these places' activity afresh, and gives those whose stored figures are out of date, with the new ones. */
-export async function findChanges(db, placeIds, now) {
+/** These places' rows with their figures counted afresh, `previousScore`, and whether any figure `differs` from the stored one. */
+export async function countActivity(db, placeIds, now) {
   const since = now - TREND_WINDOW;
   const { rows } = await sql`
-    select id, name, category, lat, lon, cell, retired, score_version,
-      checkins3h, checkins24h, posts24h, trend_score, direction,
+    select places.*,
       visits.today as visits_today, visits.lately as visits_lately, shared.today as posts_today,
       visits.lately + shared.lately as lately, visits.since_earlier + shared.since_earlier as since_earlier
     from places,
@@ -26,35 +25,34 @@ export async function findChanges(db, placeIds, now) {
       ) shared
     where id = any(${placeIds})`.execute(db);
 
-  return rows.flatMap(({ visitsToday, visitsLately, postsToday, lately, sinceEarlier, ...place }) => {
+  return rows.map(({ visitsToday, visitsLately, postsToday, lately, sinceEarlier, ...place }) => {
     const figures = { checkins3h: visitsLately, checkins24h: visitsToday, posts24h: postsToday };
     figures.trendScore = trendScore(figures);
     figures.direction = trendDirection({ ...figures, lately, earlier: sinceEarlier - lately });
-    if (FIGURES.every((figure) => figures[figure] === place[figure])) return [];
-    return { ...place, ...figures, previousScore: place.trendScore, scoreVersion: place.scoreVersion + 1 };
+    const differs = FIGURES.some((figure) => figures[figure] !== place[figure]);
+    return { ...place, ...figures, previousScore: place.trendScore, differs };
   });
 }
 
 /**
- * Brings these places' figures up to date inside a transaction, and gives the changes.
+ * Brings these places' figures up to date inside a transaction, and gives their rows, each with a new version.
  *
  * The lock is a statement of its own so that the count, which begins after it, sees what the last holder committed.
  * Locks are taken in the order of the ids, so two callers cannot deadlock.
  */
 export async function recount(trx, placeIds, clock) {
   await sql`select from places where id = any(${placeIds}) order by id for no key update`.execute(trx);
-  const changes = await findChanges(trx, placeIds, clock.now());
-  if (!changes.length) return changes;
-  const column = (name) => changes.map((change) => change[name]);
+  const places = await countActivity(trx, placeIds, clock.now());
+  const column = (name) => places.map((place) => place[name]);
   await sql`
     update places set checkins3h = fresh.checkins3h, checkins24h = fresh.checkins24h, posts24h = fresh.posts24h,
-      trend_score = fresh.trend_score, direction = fresh.direction, score_version = score_version + 1
+      trend_score = fresh.trend_score, direction = fresh.direction, version = version + 1
     from unnest(
       ${column('id')}::text[], ${column('checkins3h')}::int[], ${column('checkins24h')}::int[],
       ${column('posts24h')}::int[], ${column('trendScore')}::int[], ${column('direction')}::text[]
     ) as fresh (id, checkins3h, checkins24h, posts24h, trend_score, direction)
     where places.id = fresh.id`.execute(trx);
-  return changes;
+  return places.map((place) => ({ ...place, version: place.version + 1 }));
 }
 
 /** Places that have a score, and those that should have one: a server may have died between a post and its rescoring. */

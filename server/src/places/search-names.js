@@ -8,7 +8,7 @@ const WORD_BREAKS = /[\s\p{Cc}\p{Pd}.,"“”„«»()]+/gu;
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
 
-/** The form in which names and searches are compared. It never holds a line break. */
+/** The form in which names and searches are compared. It never holds a line break or a tab. */
 export const fold = (text) =>
   text
     .replace(APOSTROPHES, '')
@@ -23,5 +23,13 @@ export const fold = (text) =>
     .replace(WORD_BREAKS, ' ')
     .trim();
 
-/** The value of `places.search_names` for a place's names: each one folded, with a line break on either side. */
-export const searchNames = (names) => `\n${[...new Set(names.map(fold))].filter(Boolean).join('\n')}\n`;
+export const unspaced = (text) => text.replaceAll(' ', '');
+
+/**
+ * The value of `places.search_names` for a place's names: each one folded, between line breaks, and then each one again
+ * without its spaces, between tabs. Taking the spaces out during a search would double its time.
+ */
+export function searchNames(names) {
+  const folded = [...new Set(names.map(fold))].filter(Boolean);
+  return `\n${folded.join('\n')}\n\t${folded.map(unspaced).join('\t')}\t`;
+}

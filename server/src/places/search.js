@@ -2,12 +2,14 @@ import { cellCentre } from '@hereabouts/core/cells';
 import { SEARCH_COUNT, SEARCH_RADIUS_M } from '@hereabouts/core/limits';
 import { sql } from 'kysely';
 import { inCircle, remoteness } from './geography.js';
-import { listedPlaces } from './listed.js';
-import { fold } from './search-names.js';
+import { listedPlaces, readList } from './listed.js';
+import { fold, unspaced } from './search-names.js';
 
 // strpos has no wildcards, so `%` and `_` are characters like any other.
-const holds = (text) => sql`strpos(search_names, ${text}) > 0`;
-const holdsUnspaced = (text) => sql`strpos(replace(search_names, ' ', ''), ${text.replaceAll(' ', '')}) > 0`;
+const whereIs = (text) => sql`strpos(search_names, ${text})`;
+const holds = (text) => sql`${whereIs(text)} > 0`;
+// What is found only among the unspaced names runs across two words, as "art" does in "Bar Tolo".
+const holdsAsWritten = (text) => sql`${holds(text)} and ${whereIs(text)} < ${whereIs('\t')}`;
 
 /**
  * Places within 5 km whose names hold every word of the text, or begin with it however it is spaced.
@@ -15,21 +17,17 @@ const holdsUnspaced = (text) => sql`strpos(replace(search_names, ' ', ''), ${tex
  */
 export async function searchNearby(db, cell, typed) {
   const text = fold(typed);
-  if (!text) return [];
+  if (!text) return { reply: JSON.stringify({ places: [] }) };
   const centre = cellCentre(cell);
-  const everyWord = sql.join([...new Set(text.split(' '))].map(holds), sql` and `);
+  const everyWord = sql.join([...new Set(text.split(' '))].map(holdsAsWritten), sql` and `);
   const quality = sql`case
-    when ${holdsUnspaced(`\n${text}\n`)} then 0
+    when ${holds(`\t${unspaced(text)}\t`)} then 0
     when ${holds(`\n${text}`)} then 1
     when ${holds(` ${text}`)} then 2
-    when ${holds(text)} then 3
+    when ${holdsAsWritten(text)} then 3
     else 4 end`;
-  return listedPlaces(db)
-    .where(sql`(${everyWord} or ${holdsUnspaced(`\n${text}`)})`)
-    .where(inCircle(centre, SEARCH_RADIUS_M))
-    .orderBy(quality)
-    .orderBy(remoteness(centre))
-    .orderBy('id')
-    .limit(SEARCH_COUNT)
-    .execute();
+  const matches = listedPlaces(db)
+    .where(sql`(${everyWord} or ${holds(`\t${unspaced(text)}`)})`)
+    .where(inCircle(centre, SEARCH_RADIUS_M));
+  return readList(db, matches.orderBy(quality).orderBy(remoteness(centre)).orderBy('id').limit(SEARCH_COUNT));
 }

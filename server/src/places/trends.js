@@ -1,5 +1,5 @@
 import { AGEING_INTERVAL } from '@hereabouts/core/trend';
-import { findActive, findChanges, recount } from './scores.js';
+import { countActivity, findActive, recount } from './scores.js';
 
 // Small enough that requests get their turn at the embedded database's one connection.
 const BATCH = 250;
@@ -15,7 +15,7 @@ const toEvent = ({
   previousScore,
   checkins24h,
   direction,
-  scoreVersion,
+  version,
 }) => ({
   placeId: id,
   lat,
@@ -27,46 +27,44 @@ const toEvent = ({
   previousScore,
   checkins24h,
   direction,
-  // Events from racing requests may overtake each other. The one with the higher version is the later.
-  version: scoreVersion,
+  version,
 });
 
-/** Keeps places' scores right, and tells the caches and the open maps when they change. */
-export function createTrends(site) {
-  const { db, bus, clock, jobs, trending } = site;
+const batchesOf = (ids) =>
+  Array.from({ length: Math.ceil(ids.length / BATCH) }, (_, at) => ids.slice(at * BATCH, (at + 1) * BATCH));
 
+/** Keeps places' scores right, and tells the cached lists and the open maps when they change. */
+export function createTrends({ db, bus, clock, jobs, trending }) {
   /** Call after the commit, with what `recount` gave. A map that refetches on hearing of it gets the new list. */
-  async function announce(changes) {
-    const listed = changes.filter(({ retired }) => !retired);
-    if (!listed.length) return;
-    await trending.drop(listed);
-    bus.publish('trend', { places: listed.map(toEvent) });
+  async function announce(places) {
+    await trending.revise(places);
+    const news = places.filter(({ differs, retired }) => differs && !retired);
+    if (news.length) bus.publish('trend', { places: news.map(toEvent) });
   }
 
-  const commitRecount = (placeIds) => db.transaction().execute((trx) => recount(trx, placeIds, clock));
-
-  /** Looks before it locks, so that a place whose figures still hold is neither written to nor held up. */
   async function refresh(placeIds) {
-    for (let start = 0; start < placeIds.length; start += BATCH) {
-      const stale = await findChanges(db, placeIds.slice(start, start + BATCH), clock.now());
-      if (stale.length) await announce(await commitRecount(stale.map(({ id }) => id)));
+    for (const batch of batchesOf(placeIds)) {
+      await announce(await db.transaction().execute((trx) => recount(trx, batch, clock)));
     }
   }
 
-  const age = async () => refresh(await findActive(db, clock.now()));
+  /** Looks before it locks, so that a place whose figures still hold is neither written to nor held up. */
+  async function age() {
+    for (const batch of batchesOf(await findActive(db, clock.now()))) {
+      const places = await countActivity(db, batch, clock.now());
+      await refresh(places.filter(({ differs }) => differs).map(({ id }) => id));
+    }
+  }
   jobs.every('age-trends', AGEING_INTERVAL, age);
 
   return {
     /** Call after committing anything that changes a place's check-ins or visible posts. */
-    async rescore(placeId) {
-      const changes = await commitRecount([placeId]);
-      // With no change, a racing request may have counted this write too, and not yet have told the caches.
-      await (changes.length ? announce(changes) : site.places.changed([placeId]));
-    },
-
-    recount: (trx, placeId) => recount(trx, [placeId], clock),
-    announce,
+    rescore: (placeId) => refresh([placeId]),
+    /** The same for many places. */
     refresh,
+    /** For a caller that rescores inside its own transaction, and then calls `announce`. */
+    recount: (trx, placeIds) => recount(trx, placeIds, clock),
+    announce,
     age,
   };
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { writeAs } from '../accounts/write-as.js';
 import { Refusal, invalid, notFound } from '../errors.js';
 import { timeOrderedId } from '../ids.js';
-import { findNearby } from '../places/nearby.js';
+import { isNearby } from '../places/nearby.js';
 import { managePostLifecycle } from './lifecycle.js';
 import { setLike } from './likes.js';
 import { createPostReading, postOwnedBy, readPost } from './reading.js';
@@ -33,11 +33,10 @@ export function createPosts(site) {
   async function cellFor(author, placeId) {
     const cell = users.freshCell(author);
     if (!placeId) return cell;
-    const place = (await findNearby(db, cell)).find(({ id }) => id === placeId);
-    if (place) return place.cell;
-    throw (await site.places.get(placeId))
-      ? invalid('That place is not near enough to post at.')
-      : notFound('That place');
+    const place = await site.places.get(placeId);
+    if (!place) throw notFound('That place');
+    if (!(await isNearby(db, cell, place))) throw invalid('That place is not near enough to post at.');
+    return place.cell;
   }
 
   async function lockOwnPost(trx, authorId, id) {

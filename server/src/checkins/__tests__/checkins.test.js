@@ -67,7 +67,7 @@ test('of one person’s racing requests, exactly one counts', async () => {
   assert.equal((await detail(person, place)).checkins24h, 1);
 });
 
-test('a crowd that races the pass is counted in full, and each of them sees their own check-in at once', async () => {
+test('a crowd that races other rescoring is counted in full, and each of them sees their own check-in at once', async () => {
   const crowd = await crowdOf(15);
   const places = await Promise.all([0, 100].map((metres) => server.addPlace(travel({ lat: 10, lon: 10 }, metres))));
   async function visitAndLook(person, place) {

@@ -16,7 +16,7 @@ export default [
     posts24h integer not null default 0,
     trend_score integer not null default 0,
     direction text not null default 'steady',
-    score_version integer not null default 0
+    version integer not null default 0
   )`,
   `create index places_cell on places (cell)`,
   `create index places_position on places using gist (point(lon, lat)) where not retired`,

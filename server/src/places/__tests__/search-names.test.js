@@ -43,5 +43,8 @@ test('case and the way that accents are encoded never matter', () => {
 });
 
 test('each name takes one line, whatever it holds', () => {
-  assert.equal(searchNames(['Café\nCentral', 'CAFE CENTRAL', '’', 'Кафе\0']), '\ncafe central\nкафе\n');
+  assert.equal(
+    searchNames(['Café\nCentral', 'CAFE CENTRAL', '’', 'Кафе\0']),
+    '\ncafe central\nкафе\n\tcafecentral\tкафе\t',
+  );
 });
