@@ -2,11 +2,12 @@ import { SECOND } from '@hereabouts/core/time';
 import { createMe, deleteMe, getMe, signOut, updateMe } from '@hereabouts/core/wire/accounts';
 import { moveHomeCity } from '@hereabouts/core/wire/location';
 import { getSite } from '@hereabouts/core/wire/site';
+import { Image } from 'expo-image';
 import { setUser, useSession } from '../stores/session';
 import { useSite } from '../stores/site';
 import { call, unlessApiError } from './api';
 import { ensureCellReported, restorePosition } from './position';
-import { accountStorage, openAccountStorage } from './storage';
+import { accountStorage, onSignOut, openAccountStorage } from './storage';
 import { endSession } from './tokens';
 
 const SIGN_OUT_PATIENCE = 4 * SECOND;
@@ -62,3 +63,5 @@ export async function deleteAccount() {
   await call(deleteMe).catch((error) => (error.code === 'cancelled' ? null : Promise.reject(error)));
   await endSession('deleted');
 }
+
+onSignOut(() => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]));

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useSession } from '../stores/session';
 import { useSettings } from '../stores/settings';
 import { useSite } from '../stores/site';
@@ -7,10 +6,7 @@ import { serverUrl, unlessApiError } from './api';
 import { restoreClock } from './serverClock';
 import { finishSignIn } from './signIn';
 import { signInBrowser } from './signInBrowser';
-import { onSignOut } from './storage';
 import { endSession, loadTokens } from './tokens';
-
-onSignOut(() => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]));
 
 async function start() {
   // Stops here, with the reason, if the server's address is not a safe one.

@@ -12,7 +12,9 @@ export const currentTokens = () => tokens;
 export const sessionGeneration = () => generation;
 
 export async function loadTokens() {
-  tokens = await secrets.get(KEY);
+  const asked = generation;
+  const stored = await secrets.get(KEY);
+  if (asked === generation) tokens = stored;
   return tokens;
 }
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { onSignOut } from '../services/storage';
 
-/** Written only by services/position.js. */
+/** Written only by services/position.js and its parts. */
 export const usePosition = create(() => ({
   // unknown (not looked up yet), undetermined, granted or denied. A pretend position counts as granted.
   permission: 'unknown',

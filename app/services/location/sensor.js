@@ -8,7 +8,7 @@ const toPermission = ({ status, ios, android }) => ({
   approximate: ios?.accuracy === 'reduced' || android?.accuracy === 'coarse',
 });
 
-/** The device's own idea of where it is. Only services/position.js may use it. */
+/** The device's own idea of where it is. The rest of the app goes through services/position.js. */
 export const sensor = {
   permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
 
