@@ -54,3 +54,20 @@ jest.mock('react-native-maps', () => require('./fakeNativeMap'));
 jest.mock('../components/map/drawing/loadPainter', () => ({ loadPainter: jest.fn(() => new Promise(() => {})) }));
 
 jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: (source) => ({ source, pause() {} }) }));
+
+jest.mock('expo-crypto', () => {
+  const { createHash, getRandomValues, randomUUID } = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    CryptoEncoding: { BASE64: 'base64' },
+    digestStringAsync: async (algorithm, text, { encoding }) => createHash(algorithm).update(text).digest(encoding),
+    getRandomValues,
+    randomUUID,
+  };
+});
+
+jest.mock('expo-image', () => {
+  const real = jest.requireActual('expo-image');
+  Object.assign(real.Image, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() });
+  return real;
+});

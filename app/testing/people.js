@@ -1,6 +1,7 @@
 import { reportPosition } from '@hereabouts/core/wire/location';
 import { cellAt } from '@hereabouts/core/cells';
 import { standAt } from '../services/position';
+import { openAccountStorage } from '../services/storage';
 import { saveTokens } from '../services/tokens';
 import { setUser, useSession } from '../stores/session';
 import { fakeServer } from './fakeServer';
@@ -30,6 +31,7 @@ export const tokenReply = (serial) => ({
 /** Makes the app a member's, standing at `{lat, lon}` if `at` is given. Other fields change the user. */
 export async function signedIn({ at, ...changes } = {}) {
   const user = aUser(changes);
+  openAccountStorage();
   await saveTokens(tokenReply(1));
   setUser(user);
   useSession.setState({ stage: 'member' });

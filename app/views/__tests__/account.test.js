@@ -2,7 +2,7 @@ import { createMe, deleteMe, signOut } from '@hereabouts/core/wire/accounts';
 import { moveHomeCity } from '@hereabouts/core/wire/location';
 import { getBlocks } from '@hereabouts/core/wire/safety';
 import notifee from '@notifee/react-native';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 import { queryClient } from '../../services/queryClient';
@@ -19,8 +19,8 @@ import WelcomeScreen from '../WelcomeScreen';
 jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied' })) }));
 
 // A dialog's button is drawn after the screen's, and may have the same name.
-const press = async (name) => fireEventAsync.press((await screen.findAllByRole('button', { name })).at(-1));
-const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('Welcome says why it could not sign in', async () => {
   await renderScreen(WelcomeScreen);
@@ -37,8 +37,8 @@ describe('Profile setup', () => {
 
   test('explains a bad handle and a long bio beside their fields, before asking the server', async () => {
     fakeServer.on(createMe, aUser());
-    await type('Handle', 'no spaces');
-    await type('Bio (optional)', '👨‍👩‍👧'.repeat(161));
+    type('Handle', 'no spaces');
+    type('Bio (optional)', '👨‍👩‍👧'.repeat(161));
     await press('Create profile');
     expect(screen.getByText(/A handle has 3 to 20/)).toBeOnTheScreen();
     expect(screen.getByText('161/160')).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe('Profile setup', () => {
   });
 
   test('retries a failed save, gives each reason before the system asks, and goes on after a refusal', async () => {
-    await type('Handle', 'river_fox');
+    type('Handle', 'river_fox');
     await press('Create profile');
     await screen.findByText(/can't be reached/);
     fakeServer.on(createMe, aUser());
