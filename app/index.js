@@ -1,3 +1,4 @@
+import './utils/configureZod';
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { startCrashReports } from './services/crashReports';

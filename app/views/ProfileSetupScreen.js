@@ -21,9 +21,9 @@ export default function ProfileSetupScreen() {
       <PermissionStep
         key="location"
         emoji="📍"
-        satellites={['🍸', '💬', '🌳', '🍽️']}
+        satellites={['🍺', '🎭', '🌳', '🍕']}
         title="See what's around you"
-        message="Your location finds nearby places and your area's chat, only while the app is open. We keep just the rough area, about 1 km across, and nobody is shown where you are."
+        message="Location finds nearby places and your area's chat, only while the app is open. Your exact position is never shown to anyone or kept on our server."
         action="Allow location"
         ask={() => requestLocation({ quiet: true })}
         onDone={() => setLocated(true)}

@@ -24,8 +24,18 @@ export async function screenshot(page, name, { settle = 600 } = {}) {
   });
 }
 
-/** Fails on anything that axe rates serious or critical, in either theme. */
+/** Runs in the page. Names each control that is drawn smaller than a thumb. */
+function smallTargets() {
+  const roles = ['button', 'link', 'tab', 'radio', 'switch', 'checkbox'].map((role) => `[role=${role}]`);
+  return [...document.querySelectorAll(['button', 'a', 'input', 'textarea', ...roles].join())]
+    .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
+    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+    .map((control) => `${control.ariaLabel ?? control.textContent}: ${control.offsetWidth}×${control.offsetHeight}`);
+}
+
+/** Fails on a target under 44 points, and on anything that axe rates serious or critical in either theme. */
 export async function expectAccessible(page, name = page.url()) {
+  expect.soft(await page.evaluate(smallTargets), `small targets on ${name}`).toEqual([]);
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   await inBothThemes(page, async (scheme) => {
     const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));

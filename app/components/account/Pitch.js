@@ -8,21 +8,21 @@ import Slide from './Slide';
 const SLIDES = [
   {
     emoji: '🔥',
-    satellites: ['🍸', '🍽️', '🌳', '🎭'],
-    title: 'See where everyone is tonight',
+    satellites: ['🍺', '🍕', '🌳', '🎭'],
+    title: 'See what’s buzzing',
     message: 'A live map of the cafés, bars and parks that are busy around you right now.',
   },
   {
     emoji: '💬',
     satellites: ['👋', '📷', '⏳', '🎶'],
-    title: 'Talk to the streets around you',
-    message: 'Every area has its own chat, and every message deletes itself after 24 hours.',
+    title: 'Talk to your area',
+    message: 'Every neighbourhood has its own chat, and every message deletes itself after 24 hours.',
   },
   {
     emoji: '🛡️',
     satellites: ['📍', '🏆', '🧭', '⭐'],
-    title: 'Check in without being followed',
-    message: 'Earn points and badges as you explore. Nobody is ever shown your position.',
+    title: 'Explore in private',
+    message: 'Check in to earn points and badges. Nobody is ever shown your position.',
   },
 ];
 

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { moveHomeHere } from '../../services/account';
 import { requestLocation } from '../../services/position';
+import { userQuery } from '../../services/progress';
 import { confirm, toast } from '../../stores/dialogs';
 import { usePosition } from '../../stores/position';
 import { useSession } from '../../stores/session';
@@ -17,6 +18,8 @@ const explain = ({ code, details, message }) =>
 export default function ProfileSettings() {
   const navigation = useNavigation();
   const { user, suspended } = useSession();
+  // The server sets the home city by itself, from the first position.
+  useQuery(userQuery);
   const moving = useMutation({
     mutationFn: moveHomeHere,
     onSuccess: (city) => toast(`Your home city is ${city}.`),

@@ -2,7 +2,7 @@ import { createMe, deleteMe, signOut } from '@hereabouts/core/wire/accounts';
 import { moveHomeCity } from '@hereabouts/core/wire/location';
 import { getBlocks } from '@hereabouts/core/wire/safety';
 import notifee from '@notifee/react-native';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 import { queryClient } from '../../services/queryClient';
@@ -19,7 +19,11 @@ import WelcomeScreen from '../WelcomeScreen';
 jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied' })) }));
 
 // A dialog's button is drawn after the screen's, and may have the same name.
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+async function press(name) {
+  const button = (await screen.findAllByRole('button', { name })).at(-1);
+  // The handler's own promise is not awaited: it may be waiting for a dialog's answer.
+  await act(async () => void fireEvent.press(button));
+}
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('Welcome says why it could not sign in', async () => {
