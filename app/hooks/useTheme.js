@@ -1,7 +1,13 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { themes } from '../constants/theme';
 import { useSettings } from '../stores/settings';
+
+// `useColorScheme` reads the media query on every render, and Chromium drops the change event of a query that has just
+// been read. A screen that redraws often, as a live map does, would miss the switch.
+const useSystemScheme = create(() => ({ scheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ scheme: colorScheme }));
 
 /** Holds part of the tree to one theme's name, as the always-dark welcome slides and photo viewer need. */
 export const FixedTheme = createContext(null);
@@ -9,7 +15,7 @@ export const FixedTheme = createContext(null);
 export function useTheme() {
   const fixed = useContext(FixedTheme);
   const chosen = useSettings((settings) => settings.theme);
-  const system = useColorScheme();
+  const system = useSystemScheme(({ scheme }) => scheme);
   return themes[fixed ?? (chosen === 'system' ? system : chosen)] ?? themes.light;
 }
 
