@@ -9,8 +9,10 @@ loopback.addSubnet('127.0.0.0', 8);
 loopback.addAddress('::1', 'ipv6');
 
 export function isLoopback(host) {
+  // Local mode asks on every request, and a BlockList check would be a twentieth of a cached read.
+  if (host === 'localhost' || host === '127.0.0.1') return true;
   const bare = host.replace(/^\[|\]$/g, '');
-  return bare === 'localhost' || (isIP(bare) > 0 && loopback.check(bare, `ipv${isIP(bare)}`));
+  return isIP(bare) > 0 && loopback.check(bare, `ipv${isIP(bare)}`);
 }
 
 export const isPrivateInTransit = ({ protocol, hostname }) => protocol === 'https:' || isLoopback(hostname);

@@ -48,12 +48,17 @@ export function createTrends({ db, bus, clock, jobs, trending }) {
     }
   }
 
-  /** Looks before it locks, so that a place whose figures still hold is neither written to nor held up. */
+  /**
+   * The periodic pass. It looks before it locks, so that a place whose figures still hold is neither written to nor held
+   * up. Gives the number of places that it looked at.
+   */
   async function age() {
-    for (const batch of batchesOf(await findActive(db, clock.now()))) {
+    const active = await findActive(db, clock.now());
+    for (const batch of batchesOf(active)) {
       const places = await countActivity(db, batch, clock.now());
       await refresh(places.filter(({ differs }) => differs).map(({ id }) => id));
     }
+    return active.length;
   }
   jobs.every('age-trends', AGEING_INTERVAL, age);
 

@@ -18,7 +18,7 @@ const ANCHORS = [
   { lat: -89.98, lon: 60 },
 ];
 const CATEGORIES = ['food', 'drink'];
-const WORDS = ['bar', 'barca', 'ca', 'cafe', 'sabar', '5%', 'a_b'];
+const WORDS = ['bar', 'barca', 'ca', 'cafe', 'sabar', '5%', 'a_b', 'c\\'];
 
 const near = (anchor, most) =>
   fc.tuple(fc.noBias(fc.nat(most)), fc.noBias(fc.nat(359))).map(([metres, bearing]) => travel(anchor, metres, bearing));
