@@ -1,10 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { chatClient } from '../services/chatClient';
+import { createThrottle } from '../services/delivery/timing';
+import { clock } from '../services/surroundings';
 import { usePosition } from '../stores/position';
 import { useSession } from '../stores/session';
 import { sendObstacle } from '../utils/rooms';
+
+const REDRAW_EVERY = 50;
 
 /** Keeps a room open for as long as the component is mounted. Null for the first render. */
 export function useOpenRoom(cell) {
@@ -16,6 +20,19 @@ export function useOpenRoom(cell) {
     return visit.leave;
   }, [cell]);
   return room;
+}
+
+/** A room's history. One change shows at once; a flood, such as a block's removals, is drawn in a few batches. */
+export function useHistory({ history: { store } }) {
+  const subscribe = useCallback(
+    (redraw) => {
+      const throttle = createThrottle(clock, REDRAW_EVERY, redraw);
+      const stops = [store.subscribe(throttle.ask), throttle.stop];
+      return () => stops.forEach((stop) => stop());
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, store.getState);
 }
 
 /** The outbox entries that `matches` picks. */

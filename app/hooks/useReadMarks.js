@@ -2,8 +2,8 @@ import { SECOND } from '@hereabouts/core/time';
 import { markRead } from '@hereabouts/core/wire/chat';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { ApiError, call } from '../services/api';
-import { createTimer } from '../services/delivery/timing';
+import { call, unlessApiError } from '../services/api';
+import { createThrottle } from '../services/delivery/timing';
 import { clock } from '../services/surroundings';
 import { amendRoom } from './useRooms';
 
@@ -11,35 +11,25 @@ const REPORT_EVERY = 3 * SECOND;
 
 /** Tells the server how far a room has been read: at once, then at intervals, and a last time on leaving. */
 function createReadReporter(cell) {
-  const rest = createTimer(clock);
+  const throttle = createThrottle(clock, REPORT_EVERY, report);
   let unreported = null;
 
-  async function report() {
-    const messageId = unreported;
+  function report() {
+    if (!unreported) return;
+    const body = { messageId: unreported };
     unreported = null;
-    try {
-      await call(markRead, { params: { id: cell }, body: { messageId } });
-      amendRoom(cell, { unreadCount: 0 });
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      unreported ??= messageId;
-    }
-  }
-
-  function reportAndRest() {
-    if (!unreported || rest.isRunning()) return;
-    report();
-    rest.start(REPORT_EVERY, reportAndRest);
+    // A mark that fails is made again on the next visit.
+    call(markRead, { params: { id: cell }, body }).then(() => amendRoom(cell, { unreadCount: 0 }), unlessApiError);
   }
 
   return {
     note(messageId) {
       unreported = messageId;
-      reportAndRest();
+      throttle.ask();
     },
     finish() {
-      rest.stop();
-      if (unreported) report();
+      throttle.stop();
+      report();
     },
   };
 }

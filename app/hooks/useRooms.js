@@ -3,7 +3,7 @@ import { getRooms } from '@hereabouts/core/wire/chat';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '../services/api';
-import { createTimer } from '../services/delivery/timing';
+import { createThrottle } from '../services/delivery/timing';
 import { live } from '../services/live';
 import { queryClient } from '../services/queryClient';
 import { accountStorage } from '../services/storage';
@@ -55,24 +55,15 @@ export function useLiveRooms(cell, every) {
     if (!cell) return undefined;
     const { queryKey } = roomsQuery(cell);
     const refetch = () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-    const rest = createTimer(clock);
-    let due = false;
-
-    function refetchIfDue() {
-      if (!due || rest.isRunning()) return;
-      due = false;
-      refetch();
-      rest.start(every, refetchIfDue);
-    }
+    const throttle = createThrottle(clock, every, refetch);
 
     function onRoom({ type: _, id, ...activity }) {
       if (!queryClient.getQueryData(queryKey)?.some((room) => room.id === id)) return;
       amendRoom(id, activity);
-      due = true;
-      refetchIfDue();
+      throttle.ask();
     }
 
-    const stops = [live.on('room', onRoom), live.on('open', refetch), rest.stop];
+    const stops = [live.on('room', onRoom), live.on('open', refetch), throttle.stop];
     return () => stops.forEach((stop) => stop());
   }, [cell, every]);
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
 import Button from '../Button';
@@ -6,7 +7,7 @@ import LoadingState from '../LoadingState';
 import Text from '../Text';
 
 /** What lies above the oldest loaded message. It keeps one height in every state, so the list does not jump. */
-export default function HistoryStart({ history: { floor, older }, onRetry }) {
+function HistoryStart({ floor, older, onRetry }) {
   const styles = useStyles();
   return (
     <View style={styles.start}>
@@ -30,6 +31,8 @@ export default function HistoryStart({ history: { floor, older }, onRetry }) {
     </View>
   );
 }
+
+export default memo(HistoryStart);
 
 const useStyles = makeStyles(({ space }) => ({
   start: { minHeight: 76, alignItems: 'center', justifyContent: 'center', gap: space.xs, paddingHorizontal: space.xl },

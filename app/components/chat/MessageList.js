@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useBottomAnchor } from '../../hooks/useBottomAnchor';
-import { useUnsent } from '../../hooks/useChat';
+import { useHistory, useUnsent } from '../../hooks/useChat';
 import { useReadMarks } from '../../hooks/useReadMarks';
 import { useReveal } from '../../hooks/useReveal';
 import { makeStyles } from '../../hooks/useTheme';
@@ -16,6 +15,7 @@ import CountBadge from './CountBadge';
 import EmptyRoom from './EmptyRoom';
 import HistoryStart from './HistoryStart';
 import MessageRow from './MessageRow';
+import { MessageScroller } from './MessageScroller';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 const A_SCREENFUL = 30;
@@ -28,7 +28,7 @@ const shapeOf = ({ message }) => (message.imageUrl || message.photo ? 'photo' : 
 export default function MessageList({ ref, room, lastReadId }) {
   const styles = useStyles();
   const list = useRef(null);
-  const history = useStore(room.history.store);
+  const history = useHistory(room);
   const { messages, floor, older, source } = history;
   const unsent = useUnsent(({ payload }) => payload.roomId === room.cell);
   const userId = useSession(({ user }) => user?.id);
@@ -73,10 +73,11 @@ export default function MessageList({ ref, room, lastReadId }) {
         renderItem={drawRow}
         keyExtractor={keyOf}
         getItemType={shapeOf}
+        renderScrollComponent={MessageScroller}
         maintainVisibleContentPosition={FROM_BOTTOM}
         contentContainerStyle={styles.content}
         keyboardDismissMode={DISMISS_KEYBOARD}
-        ListHeaderComponent={<HistoryStart history={history} onRetry={room.history.loadOlder} />}
+        ListHeaderComponent={<HistoryStart floor={floor} older={older} onRetry={room.history.loadOlder} />}
         onStartReached={room.history.loadOlder}
         onStartReachedThreshold={2}
         onScroll={onScroll}

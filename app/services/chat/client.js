@@ -21,6 +21,7 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
   let active = true;
 
   const unsent = () => outbox.store.getState().entries;
+  const givenUp = () => unsent().filter(({ failure }) => failure);
 
   async function deliver({ id, payload }, { signal, amend, onProgress }) {
     const { roomId, photo, ...fields } = payload;
@@ -48,7 +49,7 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
 
   /** Words that were never sent are kept no longer than they would have lived. */
   function forgetOldUnsent() {
-    for (const { id, queuedAt } of unsent()) if (messageExpiry(queuedAt) <= clock.now()) discard(id);
+    for (const { id, queuedAt } of givenUp()) if (messageExpiry(queuedAt) <= clock.now()) discard(id);
   }
 
   /** A message whose acknowledgement was lost turns up in the history, perhaps after it was given up as failed. */
@@ -83,9 +84,9 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
     }
   }
 
-  outbox.store.subscribe(({ entries }) => {
+  outbox.store.subscribe(() => {
     openWantedRooms();
-    unsentAlarm.set(entries.map(({ queuedAt }) => messageExpiry(queuedAt)));
+    unsentAlarm.set(givenUp().map(({ queuedAt }) => messageExpiry(queuedAt)));
   });
 
   return {

@@ -1,4 +1,5 @@
 import { hasExpired } from '@hereabouts/core/expiry';
+import { SECOND } from '@hereabouts/core/time';
 import { getMessage, getMessages } from '@hereabouts/core/wire/chat';
 import { createStore } from 'zustand/vanilla';
 import { createAlarm } from '../delivery/timing.js';
@@ -6,6 +7,8 @@ import { findMessage, isLoadedRange, positionOf, reusing, withChange, without } 
 
 // After a reconnect, held messages beyond this many are let go instead of being checked. Scrolling brings them back.
 const MOST_RECHECKED = 2000;
+// Each correction moves the clock a little, by however long its answer took to arrive.
+const CLOCK_SLACK = 10 * SECOND;
 
 /**
  * What the app knows of one room's messages. Its store holds:
@@ -24,8 +27,11 @@ export function createHistory({ cell, call, clock, pageSize = 100 }) {
   // Replies that were asked for before the latest refetch began may have missed a removal, and are thrown away.
   let round = new AbortController();
   let refetching = false;
+  // The furthest that the clock has read while judging what has expired, since the last refetch.
+  let judgedUpTo = -Infinity;
 
   function publish(change, isGone = (message) => hasExpired(message, clock.now())) {
+    judgedUpTo = Math.max(judgedUpTo, clock.now());
     const next = { ...store.getState(), ...change };
     next.messages = without(next.messages, isGone);
     for (const quote of Object.values(next.quotes)) {
@@ -85,6 +91,7 @@ export function createHistory({ cell, call, clock, pageSize = 100 }) {
     refetching = true;
     try {
       await fetchThen(fetchHeldRange, ({ messages, floor }, journal) => {
+        judgedUpTo = -Infinity;
         const fresh = replay(reusing(store.getState().messages, messages), journal, floor);
         publish({ messages: fresh, floor, source: 'server' });
         wantedQuotes.forEach(fetchQuote);
@@ -149,6 +156,8 @@ export function createHistory({ cell, call, clock, pageSize = 100 }) {
       wantedQuotes.add(id);
       if (!refetching) fetchQuote(id);
     },
+    /** Whether the clock has turned out to be fast, so that messages may have been dropped before their time. */
+    wasHasty: () => !refetching && judgedUpTo - clock.now() > CLOCK_SLACK,
     isGone: (id) => store.getState().source === 'server' && quotedMessage(store.getState(), id) === null,
     forgetSender: (senderId) => publish({}, (message) => message.senderId === senderId),
     close() {

@@ -60,6 +60,8 @@ export function createRoom({ cell, connect, call, clock, pageSize, onOpen, rando
     } else if (type === 'removed') {
       history.change(frame.id, null);
       awaited.get(frame.id)?.();
+    } else if (type === 'pong') {
+      if (history.wasHasty()) catchUp(0);
     } else if (type === 'error') {
       awaited.get(frame.clientId ?? frame.id)?.(failure(frame.code, frame.message));
     }

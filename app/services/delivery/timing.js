@@ -52,3 +52,22 @@ export function createAlarm(clock, ring) {
     },
   };
 }
+
+/** `ask()` runs `run` at once, or else as soon as `ms` have passed since its last run. */
+export function createThrottle(clock, ms, run) {
+  const rest = createTimer(clock);
+  let asked = false;
+  function runIfAsked() {
+    if (!asked || rest.isRunning()) return;
+    asked = false;
+    rest.start(ms, runIfAsked);
+    run();
+  }
+  return {
+    stop: rest.stop,
+    ask() {
+      asked = true;
+      runIfAsked();
+    },
+  };
+}

@@ -57,7 +57,8 @@ export function createLink({ open, token, clock, onOpen, onFrame, onDown, random
       // Only an answer ends the backoff: a server that accepts and hangs up at once is still failing.
       failures = 0;
       clock.observe(frame.serverTime);
-    } else if (frame) onFrame(frame);
+    }
+    if (frame) onFrame(frame);
   }
 
   async function connect() {

@@ -32,6 +32,15 @@ test.each([25, -25])('on a phone %i hours out, messages keep their order and las
   expect(phone.diskText()).not.toContain('first');
 });
 
+test("what a clock set forward had hidden comes back once the server's time is heard again", async () => {
+  const { clock, texts } = await savedRoom();
+  clock.observe(clock.now() + 25 * HOUR);
+  await clock.advance(SECOND);
+  expect(texts()).toEqual([]);
+  await clock.advance(20 * SECOND);
+  expect(texts()).toEqual(['secret42']);
+});
+
 test('opened offline, the app shows what it saved', async () => {
   const { server, phone, startApp } = await savedRoom();
   phone.client.stop();

@@ -1,0 +1,79 @@
+import { chatter, freshSpot } from '../../server/testing/chat.js';
+import { picture } from '../../server/testing/pictures.js';
+import { bubble, openRoom, press } from '../support/chat.js';
+import { expect, test } from '../support/fixtures.js';
+
+test.use({ ownServer: { env: { SEND_BURST: '1000' } } });
+
+// Rows of several heights, so that no guess at an unmeasured row is right.
+const line = (number) => `Line ${number}.${' And so on.'.repeat(number % 7)}`;
+
+async function sayLines(person, from, to) {
+  for (let number = from; number <= to; number++) person.send({ type: 'send', text: line(number) });
+  await person.settle();
+  return person.ofType('message');
+}
+
+/** Where a bubble comes to rest. */
+async function restingTop(target) {
+  let last;
+  await expect.poll(async () => last === (last = (await target.boundingBox()).y), { intervals: [300] }).toBe(true);
+  return last;
+}
+
+test('a long room keeps to its end, pages back, and holds its place as messages come and go', async ({
+  openApp,
+  server,
+}) => {
+  const spot = freshSpot();
+  const [talker, reader] = await Promise.all([chatter(server, spot), server.signUp('reader', spot)]);
+  const said = await sayLines(talker, 1, 260);
+  await reader.put(`/chats/${spot.cell}/read`, { messageId: said[139].id });
+  const { page } = await openRoom(openApp, spot, { person: reader });
+  const inView = (number) => expect(bubble(page, line(number))).toBeInViewport();
+
+  await test.step('it opens at the end, and stays there through a burst and a tall photo', async () => {
+    await inView(260);
+    await sayLines(talker, 261, 290);
+    const { url } = (await talker.upload(await picture().jpeg().toBuffer())).body;
+    await talker.say('A reply with a photo', { imageUrl: url, replyToId: said[4].id });
+    await expect(bubble(page, 'A reply with a photo')).toBeInViewport({ ratio: 1 });
+  });
+
+  await test.step('the unread line lies on an earlier page', async () => {
+    await press(page, '100+ unread');
+    await expect(page.getByText('New messages')).toBeInViewport();
+    await inView(141);
+  });
+
+  await test.step('the place holds while messages arrive below and go above', async () => {
+    const top = await restingTop(bubble(page, line(141)));
+    for (const { id } of said.slice(70, 80)) talker.send({ type: 'delete', id });
+    await sayLines(talker, 291, 293);
+    await expect(page.getByRole('button', { name: 'Jump to latest, 3 new' })).toBeVisible();
+    expect(Math.abs((await restingTop(bubble(page, line(141)))) - top)).toBeLessThan(2);
+    await press(page, 'Jump to latest, 3 new');
+    await inView(293);
+  });
+
+  await test.step('a quote leads to its original, and ends with it', async () => {
+    await page.getByRole('button', { name: line(5) }).click();
+    await inView(5);
+    talker.send({ type: 'delete', id: said[4].id });
+    await press(page, 'Jump to latest');
+    await expect(page.getByText('This message is gone')).toBeInViewport();
+    await expect(page.locator('body')).not.toContainText(line(5));
+  });
+
+  await test.step('scrolling up reaches the start, page by page', async () => {
+    await page.reload();
+    await inView(293);
+    await page.mouse.move(200, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, -2500);
+      await expect(page.getByText('Messages disappear 24 hours after')).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [50], timeout: 60_000 });
+    await inView(1);
+  });
+  talker.close();
+});

@@ -1,0 +1,116 @@
+import WebSocket from 'ws';
+import { unreachable } from '../../app/services/delivery/failure.js';
+
+/** Runs things in order, at once or, while it is held, when it is released. */
+function createGate() {
+  let waiting = null;
+  return {
+    pass: (run) => (waiting ? waiting.push(run) : run()),
+    hold: () => (waiting ??= []),
+    release() {
+      const held = waiting ?? [];
+      waiting = null;
+      held.forEach((run) => run());
+    },
+  };
+}
+
+/**
+ * One phone's way to the real server, with faults on demand. Frames going `up`, frames coming `down`, HTTP `requests`
+ * and their `replies` each pass a gate that can hold them back. `onFrame` sees what reaches the app.
+ */
+export function createBadNetwork(url, { token, onFrame }) {
+  const gates = { up: createGate(), down: createGate(), requests: createGate(), replies: createGate() };
+  const links = new Set();
+  const inFlight = new Set();
+  let lastSend = null;
+
+  function track(work) {
+    network.activity++;
+    inFlight.add(work);
+    return work.finally(() => inFlight.delete(work));
+  }
+
+  function open(cell, bearer) {
+    const ws = new WebSocket(`${url.replace('http', 'ws')}/ws?chat=${cell}`, {
+      headers: { authorization: `Bearer ${bearer}` },
+    });
+    // The server answers pings in order. Those that the test sent have a function here, and the app's have null.
+    const pings = [];
+    const link = { ws, isSilent: false };
+    const toApp = (run) => gates.down.pass(() => link.isSilent || run());
+    link.write = (text, onPong = null) => {
+      if (ws.readyState !== ws.OPEN) return onPong?.();
+      if (JSON.parse(text).type === 'ping') pings.push(onPong);
+      ws.send(text);
+    };
+    const socket = {
+      close: () => ws.terminate(),
+      send(text) {
+        network.activity++;
+        if (JSON.parse(text).type === 'send') lastSend = { link, text };
+        gates.up.pass(() => link.isSilent || link.write(text));
+      },
+    };
+
+    links.add(link);
+    track(new Promise((resolve) => ws.once('open', resolve).once('close', resolve)));
+    ws.on('open', () => toApp(() => socket.onopen({})));
+    ws.on('error', () => ws.terminate());
+    ws.on('close', (code) => {
+      links.delete(link);
+      pings.forEach((onPong) => onPong?.());
+      toApp(() => socket.onclose({ code }));
+    });
+    ws.on('message', (data) => {
+      const frame = JSON.parse(data);
+      const onPong = frame.type === 'pong' && pings.shift();
+      if (onPong) return onPong();
+      network.activity++;
+      toApp(() => {
+        socket.onmessage({ data: String(data) });
+        onFrame(frame);
+      });
+    });
+    if (network.isOffline) ws.terminate();
+    return socket;
+  }
+
+  async function request(route, { params, query = {} }) {
+    const path = route.path.replace(/:(\w+)/g, (_, name) => params[name]);
+    const headers = { authorization: `Bearer ${await token()}` };
+    const response = await fetch(`${url}${path}?${new URLSearchParams(query)}`, { headers });
+    return { ok: response.ok, body: await response.json() };
+  }
+
+  async function call(route, parts) {
+    await new Promise(gates.requests.pass);
+    if (network.isOffline) throw unreachable();
+    const { ok, body } = await track(request(route, parts));
+    await new Promise(gates.replies.pass);
+    if (network.isOffline) throw unreachable();
+    if (!ok) throw Object.assign(new Error(body.message), body);
+    return route.reply.parse(body);
+  }
+
+  const network = {
+    gates,
+    open,
+    call,
+    track,
+    isOffline: false,
+    /** Counts traffic, so that a test can tell when there is no more. */
+    activity: 0,
+    drop: () => links.forEach(({ ws }) => ws.terminate()),
+    /** Open sockets pass nothing more, and neither end is told. */
+    silence: () => links.forEach((link) => (link.isSilent = true)),
+    repeatLastSend: () => lastSend?.link.write(lastSend.text),
+    /** Resolves once the server has answered everything that has reached it. */
+    drain: () =>
+      Promise.all([
+        ...inFlight,
+        ...[...links].map((link) => new Promise((resolve) => link.write('{"type":"ping"}', resolve))),
+      ]),
+  };
+  return network;
+}
