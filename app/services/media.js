@@ -14,6 +14,11 @@ const JPEG_QUALITY = 0.82;
 // Long enough for a draft to be picked up again. Anything older was stranded when the app was killed.
 const STRANDED_AFTER = 7 * DAY;
 
+export const PHOTO_SOURCES = [
+  { label: 'Take a photo', icon: 'camera', value: 'camera' },
+  { label: 'Choose from gallery', icon: 'images', value: 'gallery' },
+];
+
 const refused = (code, message) => new ApiError({ code, message });
 const megabytes = (bytes) => bytes / 2 ** 20;
 
@@ -83,21 +88,10 @@ export async function pickMedia({ source, kinds = ['photo'], square = false, lon
   return media;
 }
 
-/** Asks where to get it from, and then does as `pickMedia`. Android's camera takes one kind at a time. */
-export async function chooseMedia({ title = 'Add a photo', kinds = ['photo'], ...options } = {}) {
-  const from = await showActions({
-    title,
-    actions: [
-      { label: 'Take a photo', icon: 'camera', value: { source: 'camera', kinds: ['photo'] } },
-      kinds.includes('video') && {
-        label: 'Record a video',
-        icon: 'videocam',
-        value: { source: 'camera', kinds: ['video'] },
-      },
-      { label: 'Choose from gallery', icon: 'images', value: { source: 'gallery', kinds } },
-    ].filter(Boolean),
-  });
-  return from ? pickMedia({ ...options, ...from }) : null;
+/** Asks where to get a photo from, and then does as `pickMedia`. */
+export async function chooseMedia({ title, ...options }) {
+  const source = await showActions({ title, actions: PHOTO_SOURCES });
+  return source ? pickMedia({ ...options, source }) : null;
 }
 
 /** Resolves to the URL to attach. `onProgress` hears a fraction from 0 to 1. The file is kept, for a retry. */

@@ -74,7 +74,7 @@ test('acceptance check 7: blocking (messages)', async ({ openApp }) => {
 
   await longPress(bubble(a.page, 'From B'));
   await expect(a.page.getByRole('timer')).toHaveText(/^2[34]:\d\d:\d\d$/);
-  await press(a.page, `Block ${b.handle}`);
+  await press(a.page, 'Block sender');
   await press(a.page, 'Block');
   await expect(onScreen(a.page)).not.toContainText('From B');
   await expect(onScreen(b.page)).not.toContainText('From A');

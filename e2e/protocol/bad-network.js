@@ -17,7 +17,7 @@ function createGate() {
 
 /**
  * One phone's way to the real server, with faults on demand. Frames going `up`, frames coming `down`, HTTP `requests`
- * and their `replies` each pass a gate that can hold them back. `onFrame` sees what reaches the app.
+ * and their `replies` each pass a gate that can hold them back. `onFrame` sees what reaches a socket that the app still holds.
  */
 export function createBadNetwork(url, { token, onFrame }) {
   const gates = { up: createGate(), down: createGate(), requests: createGate(), replies: createGate() };
@@ -37,7 +37,7 @@ export function createBadNetwork(url, { token, onFrame }) {
     });
     // The server answers pings in order. Those that the test sent have a function here, and the app's have null.
     const pings = [];
-    const link = { ws, isSilent: false };
+    const link = { ws, isSilent: false, isAbandoned: false };
     const toApp = (run) => gates.down.pass(() => link.isSilent || run());
     link.write = (text, onPong = null) => {
       if (ws.readyState !== ws.OPEN) return onPong?.();
@@ -45,7 +45,10 @@ export function createBadNetwork(url, { token, onFrame }) {
       ws.send(text);
     };
     const socket = {
-      close: () => ws.terminate(),
+      close() {
+        link.isAbandoned = true;
+        ws.terminate();
+      },
       send(text) {
         network.activity++;
         if (JSON.parse(text).type === 'send') lastSend = { link, text };
@@ -69,7 +72,7 @@ export function createBadNetwork(url, { token, onFrame }) {
       network.activity++;
       toApp(() => {
         socket.onmessage({ data: String(data) });
-        onFrame(frame);
+        if (!link.isAbandoned) onFrame(frame);
       });
     });
     if (network.isOffline) ws.terminate();

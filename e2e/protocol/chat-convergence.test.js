@@ -123,6 +123,6 @@ test("through drops, delays, resends, deletes and clock jumps, every client ends
   fc.assert(fc.asyncProperty(fc.noBias(fc.array(anEvent, { minLength: 10, maxLength: 90, size: 'max' })), play), {
     seed: Number(CHAT_SEED),
     numRuns: Number(CHAT_RUNS),
-    // Shrinking takes minutes, so it is left to a search by hand.
-    endOnFailure: !process.env.CHAT_SEED,
+    // Shrinking a failure could otherwise go on for many minutes.
+    interruptAfterTimeLimit: 8 * MINUTE,
   }));

@@ -35,7 +35,7 @@ export default function Attachments({ cell, draft: { replyToId, photo, placeId }
           <View style={styles.photo}>
             <Image source={photo.uri} cachePolicy="none" accessibilityLabel="Your photo" style={styles.thumbnail} />
             <Text variant="caption" tone="secondary" style={styles.content}>
-              Its location data is removed.
+              Location data removed
             </Text>
           </View>
         </Attachment>

@@ -34,7 +34,6 @@ export default function Bubble({ rowKey, message, entry, isOwn, startsGroup, min
   const shared = use(RoomContext);
   const { text, imageUrl, photo, replyToId, placeId } = message;
   const author = isOwn ? 'You' : message.handle;
-  const hasInset = Boolean(replyToId || imageUrl || photo || placeId);
   const tail = startsGroup && !imageUrl && !photo && !placeId && (isOwn ? styles.ownTail : styles.tail);
 
   // In its last hour a bubble hollows out, but its words keep enough contrast to be read to the end.
@@ -68,12 +67,7 @@ export default function Bubble({ rowKey, message, entry, isOwn, startsGroup, min
         </Part>
       )}
       {text ? (
-        <Part
-          aria-label={`${author}: ${text}, ${details}`}
-          hitSlop={2}
-          onOptions={onOptions}
-          style={[styles.words, hasInset && styles.underInset]}
-        >
+        <Part aria-label={`${author}: ${text}, ${details}`} onOptions={onOptions} style={styles.words}>
           <Text variant="reading" tone={tone} selectable={false}>
             {text}
           </Text>
@@ -98,8 +92,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   solidFill: { backgroundColor: colors.accent },
   failedFill: { backgroundColor: colors.dangerTint },
   inset: { margin: space.xs, marginBottom: 0, borderRadius: radius.md, overflow: 'hidden' },
-  words: { paddingHorizontal: 14, paddingVertical: 9 },
-  underInset: { paddingTop: 6 },
+  words: { paddingHorizontal: 14, paddingVertical: 11 },
   wordless: { paddingBottom: space.xs },
   pressed: { opacity: 0.7 },
 }));

@@ -15,7 +15,7 @@ function Quiet({ cell }) {
     <EmptyState
       emoji="💬"
       title="It's quiet here"
-      message="Start the conversation. Anyone signed in can read it for 24 hours, and then it is gone."
+      message="Start the conversation. Anyone signed in can read it for 24 hours."
       action={
         livelier && {
           kind: 'secondary',

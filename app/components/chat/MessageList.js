@@ -43,7 +43,7 @@ export default function MessageList({ ref, room, lastReadId }) {
     [messages, unsent, userId, firstUnreadId],
   );
 
-  const { reveal, highlightedId } = useReveal({ list, rows, history, loadOlder: room.history.loadOlder, release });
+  const { reveal, highlightedId } = useReveal({ list, rows, room, history, release });
   useImperativeHandle(ref, () => ({ reveal, toBottom }), [reveal, toBottom]);
 
   // The way to the unread line is offered until the reader has been up to it.

@@ -19,7 +19,7 @@ export default function Quote({ id, prefix = '', onAccent = false }) {
       <View style={[styles.bar, !quoted && styles.idleBar, onAccent && styles.barOnAccent]} />
       <View style={styles.words}>
         {quoted && (
-          <Text variant="caption" tone={onAccent ? 'onAccent' : 'accentText'} numberOfLines={1} selectable={false}>
+          <Text variant="caption" tone={onAccent ? 'onAccent' : 'text'} numberOfLines={1} selectable={false}>
             {prefix + quoted.handle}
           </Text>
         )}
@@ -36,13 +36,13 @@ export default function Quote({ id, prefix = '', onAccent = false }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   quote: {
-    minHeight: 48,
+    minHeight: size.target,
     flexDirection: 'row',
     gap: space.sm,
     paddingHorizontal: 10,
-    paddingVertical: 6,
+    paddingVertical: space.xs,
   },
   bar: { width: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
   idleBar: { backgroundColor: colors.border },

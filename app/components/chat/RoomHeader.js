@@ -11,10 +11,11 @@ export default function RoomHeader({ room: { cell, status }, label, memberCount 
   const ownCell = usePosition((position) => position.cell);
   const isNear = ownCell !== null && canReachRoom(ownCell, cell);
   const whereabouts = isNear && (ownCell === cell ? 'Your area' : `${compassPoint(ownCell, cell)} of you`);
+  // The count may have been fetched just before the user's own joining was.
   const subtitle = {
     connecting: 'Connecting…',
     down: 'Reconnecting…',
-    live: [memberCount !== null && members(memberCount), whereabouts].filter(Boolean).join(' · '),
+    live: [memberCount !== null && members(Math.max(1, memberCount)), whereabouts].filter(Boolean).join(' · '),
   }[connection];
 
   return (

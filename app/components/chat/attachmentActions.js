@@ -1,7 +1,7 @@
 import { getNearby, getTrending } from '@hereabouts/core/wire/places';
 import { ApiError, call } from '../../services/api';
 import { setDraftPhoto } from '../../services/composing';
-import { pickMedia } from '../../services/media';
+import { PHOTO_SOURCES, pickMedia } from '../../services/media';
 import { changeDraft } from '../../stores/chatDrafts';
 import { showActions, toast } from '../../stores/dialogs';
 
@@ -41,12 +41,11 @@ async function attachPlace(cell) {
   }
 }
 
-export const offerAttachments = (cell) =>
-  showActions({
+export async function offerAttachments(cell) {
+  const choice = await showActions({
     title: 'Add to your message',
-    actions: [
-      { label: 'Take a photo', icon: 'camera', onPress: () => attachPhoto(cell, 'camera') },
-      { label: 'Choose from gallery', icon: 'images', onPress: () => attachPhoto(cell, 'gallery') },
-      { label: 'Share a place', icon: 'location', onPress: () => attachPlace(cell) },
-    ],
+    actions: [...PHOTO_SOURCES, { label: 'Share a place', icon: 'location', value: 'place' }],
   });
+  if (choice === 'place') await attachPlace(cell);
+  else if (choice) await attachPhoto(cell, choice);
+}

@@ -62,7 +62,7 @@ function sentActions({ message: { id, text, senderId, handle }, isOwn, room, rep
   const others = [
     { label: 'Report', icon: 'flag-outline', onPress: () => reportItem('message', id) },
     {
-      label: `Block ${handle}`,
+      label: 'Block sender',
       icon: 'ban-outline',
       destructive: true,
       onPress: () => blockPerson({ id: senderId, handle }),

@@ -92,8 +92,9 @@ export function createHistory({ cell, call, clock, pageSize = 100 }) {
     try {
       await fetchThen(fetchHeldRange, ({ messages, floor }, journal) => {
         judgedUpTo = -Infinity;
-        const fresh = replay(reusing(store.getState().messages, messages), journal, floor);
-        publish({ messages: fresh, floor, source: 'server' });
+        const { messages: held, older } = store.getState();
+        const fresh = replay(reusing(held, messages), journal, floor);
+        publish({ messages: fresh, floor, source: 'server', older: older === 'failed' ? 'idle' : older });
         wantedQuotes.forEach(fetchQuote);
       });
     } finally {
@@ -106,7 +107,8 @@ export function createHistory({ cell, call, clock, pageSize = 100 }) {
 
   function fetchOlder() {
     const { floor: before, source } = store.getState();
-    if (before === null || source !== 'server') return publish({ older: 'idle' });
+    if (before === null) return publish({ older: 'idle' });
+    if (source !== 'server') return publish({ older: 'failed' });
     return fetchThen(
       (signal) => fetchPage({ before, limit: pageSize }, signal),
       ({ messages, floor }, journal) =>
@@ -145,10 +147,11 @@ export function createHistory({ cell, call, clock, pageSize = 100 }) {
       });
     },
     loadOlder() {
-      const { floor, older } = store.getState();
+      const { floor, older, source } = store.getState();
       if (floor === null || older === 'loading') return;
       publish({ older: 'loading' });
-      if (!refetching) fetchOlder();
+      // A page is only joined to what the server has confirmed. Otherwise the end of the next refetch asks for it.
+      if (!refetching && source === 'server') fetchOlder();
     },
     /** Keeps a quoted message known, even if it lies below the floor. */
     wantQuote(id) {

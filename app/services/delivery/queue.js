@@ -66,7 +66,7 @@ export function createQueue({ saved, clock, where, newId, deliver, onFailed, ran
 
   async function deliverFromHere(id, signal, force) {
     await where.report({ force });
-    dropStale();
+    if (!signal.aborted) dropStale();
     if (signal.aborted) return;
     try {
       await deliver(find(id), {

@@ -97,9 +97,9 @@ test("the sheet offers report and block on other people's messages, and delete o
   const { id } = server.say('theirs');
   await show();
   await press(bubble('theirs'), 'longPress');
-  expect(['Report', 'Block ana', 'Delete for everyone'].filter((label) => screen.queryByText(label))).toEqual([
+  expect(['Report', 'Block sender', 'Delete for everyone'].filter((label) => screen.queryByText(label))).toEqual([
     'Report',
-    'Block ana',
+    'Block sender',
   ]);
   await press(button('Copy'));
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('theirs');

@@ -111,6 +111,22 @@ test('a failed page says so, and can be asked for again', async () => {
   expect(texts()).toEqual(server.texts());
 });
 
+test('paging back from a saved copy fails offline, and works once the server has been heard', async () => {
+  const { server, clock, phone, startApp } = await roomWith(6);
+  await clock.advance(SECOND);
+  phone.client.stop();
+  server.reachable = false;
+  const { room, state, texts } = await enter(startApp({ disk: phone.disk, pageSize: 3 }));
+  room.history.loadOlder();
+  await clock.advance(SECOND);
+  expect([texts(), state().older]).toEqual([['m4', 'm5', 'm6'], 'failed']);
+
+  server.reachable = true;
+  room.history.loadOlder();
+  await clock.advance(MINUTE);
+  expect(texts()).toEqual(server.texts());
+});
+
 test('a failed refetch is tried again while the socket is open', async () => {
   const { server, clock, startApp } = createWorld();
   server.say('m1');
