@@ -9,11 +9,11 @@ const tally = (now) => sql`
   count(*) filter (where created_at > ${now - FRESH_WINDOW}) as lately,
   count(*) filter (where created_at > ${now - 2 * FRESH_WINDOW}) as since_earlier`;
 
-/** These places' rows with their figures counted afresh, `previousScore`, and whether any figure `differs` from the stored one. */
-export async function countActivity(db, placeIds, now) {
+/** These places' `columns` with their figures counted afresh, `previousScore`, and whether any figure `differs` from the stored one. */
+async function countActivity(db, placeIds, now, columns) {
   const since = now - TREND_WINDOW;
   const { rows } = await sql`
-    select places.*,
+    select ${columns},
       visits.today as visits_today, visits.lately as visits_lately, shared.today as posts_today,
       visits.lately + shared.lately as lately, visits.since_earlier + shared.since_earlier as since_earlier
     from places,
@@ -34,6 +34,12 @@ export async function countActivity(db, placeIds, now) {
   });
 }
 
+/** Those of these places whose stored figures no longer hold. */
+export async function findStale(db, placeIds, now) {
+  const places = await countActivity(db, placeIds, now, sql.join(['id', ...FIGURES].map((name) => sql.ref(name))));
+  return places.filter(({ differs }) => differs).map(({ id }) => id);
+}
+
 /**
  * Brings these places' figures up to date inside a transaction, and gives their rows, each with a new version.
  *
@@ -42,7 +48,7 @@ export async function countActivity(db, placeIds, now) {
  */
 export async function recount(trx, placeIds, clock) {
   await sql`select from places where id = any(${placeIds}) order by id for no key update`.execute(trx);
-  const places = await countActivity(trx, placeIds, clock.now());
+  const places = await countActivity(trx, placeIds, clock.now(), sql`places.*`);
   const column = (name) => places.map((place) => place[name]);
   await sql`
     update places set checkins3h = fresh.checkins3h, checkins24h = fresh.checkins24h, posts24h = fresh.posts24h,

@@ -1,5 +1,5 @@
 import { AGEING_INTERVAL } from '@hereabouts/core/trend';
-import { countActivity, findActive, recount } from './scores.js';
+import { findActive, findStale, recount } from './scores.js';
 
 // Small enough that requests get their turn at the embedded database's one connection.
 const BATCH = 250;
@@ -54,10 +54,7 @@ export function createTrends({ db, bus, clock, jobs, trending }) {
    */
   async function age() {
     const active = await findActive(db, clock.now());
-    for (const batch of batchesOf(active)) {
-      const places = await countActivity(db, batch, clock.now());
-      await refresh(places.filter(({ differs }) => differs).map(({ id }) => id));
-    }
+    for (const batch of batchesOf(active)) await refresh(await findStale(db, batch, clock.now()));
     return active.length;
   }
   jobs.every('age-trends', AGEING_INTERVAL, age);

@@ -22,4 +22,5 @@ export default [
   `create index reports_reporter on reports (reporter_id)`,
   `create index reports_author on reports (author_id)`,
   `create index reports_state on reports (state, created_at)`,
+  `create index users_suspended on users (handle) where status = 'suspended'`,
 ];
