@@ -1,6 +1,11 @@
 import { useCallback, useRef, useState } from 'react';
 
 const NEAR = 48;
+// For this long after its size changes, FlashList may scroll by itself as it measures rows.
+const SETTLING = 500;
+const GESTURE = 1000;
+
+const since = (time) => performance.now() - time;
 
 /**
  * Keeps a FlashList at its end while content or the keyboard changes its size, until the reader scrolls up. FlashList's
@@ -9,7 +14,9 @@ const NEAR = 48;
 export function useBottomAnchor(list) {
   const [atBottom, setAtBottom] = useState(true);
   const anchored = useRef(true);
-  const last = useRef({ offset: 0, height: 0 });
+  const offset = useRef(0);
+  const resizedAt = useRef(Infinity);
+  const touchedAt = useRef(-Infinity);
 
   const setAnchored = useCallback((value) => {
     anchored.current = value;
@@ -17,25 +24,41 @@ export function useBottomAnchor(list) {
   }, []);
 
   const follow = useCallback(() => {
+    resizedAt.current = performance.now();
     if (anchored.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, [list]);
 
-  const onScroll = useCallback(
-    ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-      // Rows that go, or are measured shorter than was guessed, pull the offset up with no help from the reader.
-      const shrinkage = Math.max(0, last.current.height - contentSize.height);
-      if (contentSize.height - contentOffset.y - layoutMeasurement.height <= NEAR) setAnchored(true);
-      else if (contentOffset.y < last.current.offset - shrinkage - 1) setAnchored(false);
-      last.current = { offset: contentOffset.y, height: contentSize.height };
-    },
-    [setAnchored],
-  );
+  function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const wentUp = contentOffset.y < offset.current - 1;
+    // A screen reader or a tap on the status bar scrolls with no gesture, which a list at rest never does by itself.
+    const byReader = since(touchedAt.current) < GESTURE || since(resizedAt.current) > SETTLING;
+    offset.current = contentOffset.y;
+    if (contentSize.height - contentOffset.y - layoutMeasurement.height <= NEAR) setAnchored(true);
+    else if (wentUp && byReader) setAnchored(false);
+    else if (wentUp && anchored.current) follow();
+  }
+
+  function onTouch() {
+    touchedAt.current = performance.now();
+  }
 
   const toBottom = useCallback(() => {
+    touchedAt.current = -Infinity;
     setAnchored(true);
     follow();
   }, [setAnchored, follow]);
   const release = useCallback(() => setAnchored(false), [setAnchored]);
 
-  return { atBottom, toBottom, release, follow, onScroll };
+  const listProps = {
+    onScroll,
+    scrollEventThrottle: 16,
+    onContentSizeChange: follow,
+    // A phone reports the first of these, and a browser the rest.
+    onScrollBeginDrag: onTouch,
+    onTouchMove: onTouch,
+    onPointerDown: onTouch,
+    onWheel: onTouch,
+    onKeyDown: onTouch,
+  };
+  return { atBottom, toBottom, release, follow, listProps };
 }

@@ -1,6 +1,6 @@
 import { chatter, freshSpot } from '../../server/testing/chat.js';
 import { picture } from '../../server/testing/pictures.js';
-import { bubble, openRoom, press } from '../support/chat.js';
+import { bubble, deviceStorage, openRoom, press } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
 
 test.use({ ownServer: { env: { SEND_BURST: '1000' } } });
@@ -75,5 +75,16 @@ test('a long room keeps to its end, pages back, and holds its place as messages 
     }).toPass({ intervals: [50], timeout: 60_000 });
     await inView(1);
   });
+
+  await test.step('it stays at the end under a message taller than the screen, also when reopened', async () => {
+    await press(page, 'Jump to latest');
+    const { id } = await talker.say('Tall\n'.repeat(60));
+    await expect.poll(() => deviceStorage(page)).toContain(id);
+    await page.reload();
+    await expect(page.getByText(/^\d+ members?/)).toBeVisible();
+    await talker.say('Below the tall one');
+    await expect(bubble(page, 'Below the tall one')).toBeInViewport({ ratio: 1 });
+  });
+
   talker.close();
 });

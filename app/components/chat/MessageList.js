@@ -32,7 +32,7 @@ export default function MessageList({ ref, room, lastReadId }) {
   const { messages, floor, older, source } = history;
   const unsent = useUnsent(({ payload }) => payload.roomId === room.cell);
   const userId = useSession(({ user }) => user?.id);
-  const { atBottom, toBottom, release, follow, onScroll } = useBottomAnchor(list);
+  const { atBottom, toBottom, release, follow, listProps } = useBottomAnchor(list);
   const { arrival, seenId } = useReadMarks({ cell: room.cell, history, lastReadId, atBottom });
 
   const unread = othersBetween(messages, arrival?.lastReadId, arrival?.newestAtEntry, userId);
@@ -80,10 +80,8 @@ export default function MessageList({ ref, room, lastReadId }) {
         ListHeaderComponent={<HistoryStart floor={floor} older={older} onRetry={room.history.loadOlder} />}
         onStartReached={room.history.loadOlder}
         onStartReachedThreshold={2}
-        onScroll={onScroll}
-        scrollEventThrottle={16}
-        onContentSizeChange={follow}
         onViewableItemsChanged={noteTop}
+        {...listProps}
       />
       {unread.length > 0 && topId && !reachedUnread ? (
         <Button
