@@ -4,31 +4,8 @@ import { findActive, findStale, recount } from './scores.js';
 // Small enough that requests get their turn at the embedded database's one connection.
 const BATCH = 250;
 
-const toEvent = ({
-  id,
-  lat,
-  lon,
-  cell,
-  name,
-  category,
-  trendScore,
-  previousScore,
-  checkins24h,
-  direction,
-  version,
-}) => ({
-  placeId: id,
-  lat,
-  lon,
-  cell,
-  name,
-  category,
-  trendScore,
-  previousScore,
-  checkins24h,
-  direction,
-  version,
-});
+const TOLD = 'lat lon cell name category trendScore previousScore checkins24h direction version'.split(' ');
+const toEvent = (place) => ({ placeId: place.id, ...Object.fromEntries(TOLD.map((field) => [field, place[field]])) });
 
 const batchesOf = (ids) =>
   Array.from({ length: Math.ceil(ids.length / BATCH) }, (_, at) => ids.slice(at * BATCH, (at + 1) * BATCH));

@@ -7,6 +7,7 @@ import { HOUR, MINUTE } from '@hereabouts/core/time';
 import fc from 'fast-check';
 import { travel } from '../../../testing/geography.js';
 import { startTestServer } from '../../../testing/server.js';
+import { isNearby } from '../nearby.js';
 import { searchNames } from '../search-names.js';
 
 const ANCHORS = [
@@ -102,6 +103,14 @@ test('nearby is everything within 1 km, topped up to 50 from within 3 km', () =>
   check(80, anyCell, anyCategory, async (cell, category) => {
     const expected = around(cell, 3000, category).filter(({ metres }, rank) => metres <= 1000 || rank < 50);
     assert.deepEqual(ids(await ask('/places/nearby', { cell, category })), ids(expected));
+  }));
+
+test('a place can be posted at exactly when it is in the nearby list', () =>
+  check(60, anyCell, fc.noBias(fc.nat(100)), async (cell, rank) => {
+    const centre = cellCentre(cell);
+    const place = places.toSorted((a, b) => metresBetween(centre, a) - metresBetween(centre, b))[rank];
+    const inList = ids(await ask('/places/nearby', { cell })).includes(place.id);
+    assert.equal(await isNearby(server.site.db, cell, place), inList);
   }));
 
 /** 0 for the best match, and -1 for none. */
