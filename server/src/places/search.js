@@ -13,6 +13,8 @@ const holds = (...texts) => sql`search_names like ${`%${texts.map(literally).joi
 // What is found only among the unspaced names runs across two words, as "art" does in "Bar Tolo".
 const holdsAsWritten = (text) => holds(text, '\n');
 
+const beginsWord = (text) => sql`(${holds(`\n${text}`)} or ${holds(` ${text}`)})`;
+
 /**
  * Places within 5 km whose names hold every word of the text, or begin with it however it is spaced.
  * Better matches come first, and among equals the nearer place.
@@ -21,15 +23,16 @@ export async function searchNearby(db, cell, typed) {
   const text = fold(typed);
   if (!text) return { reply: JSON.stringify({ places: [] }) };
   const centre = cellCentre(cell);
-  const everyWord = sql.join([...new Set(text.split(' '))].map(holdsAsWritten), sql` and `);
+  const words = [...new Set(text.split(' '))];
+  const everyWord = (condition) => sql.join(words.map(condition), sql` and `);
   const quality = sql`case
     when ${holds(`\t${unspaced(text)}\t`)} then 0
     when ${holds(`\n${text}`)} then 1
-    when ${holds(` ${text}`)} then 2
+    when ${everyWord(beginsWord)} then 2
     when ${holdsAsWritten(text)} then 3
     else 4 end`;
   const matches = listedPlaces(db)
-    .where(sql`(${everyWord} or ${holds(`\t${unspaced(text)}`)})`)
+    .where(sql`(${everyWord(holdsAsWritten)} or ${holds(`\t${unspaced(text)}`)})`)
     .where(inCircle(centre, SEARCH_RADIUS_M));
   return readList(db, matches.orderBy(quality).orderBy(remoteness(centre)).orderBy('id').limit(SEARCH_COUNT));
 }

@@ -121,7 +121,7 @@ function matchOf(names, text) {
   return [
     (name) => unspaced(name) === unspaced(text),
     (name) => name.startsWith(text),
-    (name) => name.includes(` ${text}`),
+    () => text.split(' ').every((word) => names.some((name) => ` ${name}`.includes(` ${word}`))),
     (name) => name.includes(text),
     () => true,
   ].findIndex((fits) => names.some(fits));

@@ -181,6 +181,12 @@ describe('search', () => {
     for (const typed of ['\\', "' or 1=1 --", '.*', '', ' ', '’']) assert.deepEqual(await search(typed), []);
   });
 
+  test('words that begin words beat those found inside others', async () => {
+    await server.addPlace({ ...town, name: 'Casa-Museu Guerra' });
+    await server.addPlace({ ...travel(town, 1000), name: 'Museu da Sé' });
+    assert.deepEqual(await search('museu se'), ['Museu da Sé', 'Casa-Museu Guerra']);
+  });
+
   test('the better match comes before the nearer one', async () => {
     const ranked = ['Art', 'Artisan', 'Modern Art', 'Tarte'];
     for (const [rank, name] of ranked.entries()) await server.addPlace({ ...travel(town, 4900 - rank * 1000), name });
