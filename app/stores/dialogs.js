@@ -1,10 +1,12 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { onSignOut } from '../services/storage';
 
 export const useDialogs = create(() => ({ dialog: null, notice: null }));
 
 function open(dialog) {
+  // The keyboard would cover the lower buttons.
+  Keyboard.dismiss();
   useDialogs.getState().dialog?.close();
   return new Promise((resolve) => {
     const close = (answer) => {

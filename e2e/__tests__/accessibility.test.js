@@ -56,7 +56,7 @@ test('all 14 screens have nothing serious for axe and no small target, in light 
     ['compose', '/compose', 'This area'],
     ['feed', '/feed', 'قهوة ممتازة هنا'],
     ['review', `/places/${cafe.id}/review`, cafe.name],
-    ['leaderboard', '/leaderboard', 'newcomer'],
+    ['leaderboard', '/leaderboard', 'Your total is live'],
     ['profile', '/profile', 'Scout'],
     ['settings', '/settings', "You haven't blocked anyone"],
   ];
