@@ -27,6 +27,7 @@ const inOrder = (rows) => [...rows.keys()].sort().map((sourceId) => rows.get(sou
 export function createCatalogue() {
   const places = new Map();
   const neighbourhoods = new Map();
+  const unplaced = new Map();
   const skipped = { unnamed: 0, sensitive: 0, closed: 0, unplaced: 0, repeated: 0 };
 
   /** Gives the reason when it leaves the place out. */
@@ -37,7 +38,10 @@ export function createCatalogue() {
     if (!name) return 'unnamed';
     if (isClosed(tags)) return 'closed';
     const row = locate(object, name);
-    if (!row) return 'unplaced';
+    if (!row) {
+      if (object.sourceId) unplaced.set(object.sourceId, { sourceId: object.sourceId });
+      return 'unplaced';
+    }
     const repeated = places.has(row.sourceId);
     // osmium exports a closed way twice, as a line and as an area, and Overpass may give a centre and then the shape.
     if (!repeated || outline.outer.length) {
@@ -61,7 +65,7 @@ export function createCatalogue() {
     finish() {
       const categories = Object.fromEntries(CATEGORIES.map((category) => [category, 0]));
       for (const { category } of places.values()) categories[category]++;
-      return { places: inOrder(places), neighbourhoods: inOrder(neighbourhoods), categories, skipped };
+      return { places: inOrder(places), neighbourhoods: inOrder(neighbourhoods), unplaced: inOrder(unplaced), categories, skipped };
     },
   };
 }

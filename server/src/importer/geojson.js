@@ -1,5 +1,5 @@
 import { OperatorError } from '../errors.js';
-import { addPath, emptyOutline, isOnEarth, pointAt } from './outline.js';
+import { addPath, degrees, emptyOutline, isOnEarth, pointAt } from './outline.js';
 
 const TYPES = { n: 'node', w: 'way', r: 'relation' };
 
@@ -25,7 +25,7 @@ const foldedTags = (text) =>
 function sourceIdOf({ id, geometry }, columns) {
   const type = columns['@type'] ?? columns.osm_type ?? columns.element_type ?? columns.element ?? columns.type;
   const number = columns['@id'] ?? columns.osm_id ?? columns.osmid ?? columns.id;
-  const spellings = [id, columns['@id'], columns.full_id, columns.id, `${type}/${number}`];
+  const spellings = [typeof id === 'string' ? id : '', columns['@id'], columns.full_id, columns.id, `${type}/${number}`];
   for (const spelling of spellings) {
     // overpass-turbo writes way/123 and osmium w123. osmium's areas are twice a way's id, or one more for a relation.
     const [, word, digits] = /^(node|way|relation|[nwra])s?(?:_poly|_line)?\/?(\d{1,15})$/i.exec(spelling) ?? [];
@@ -42,7 +42,7 @@ function sourceIdOf({ id, geometry }, columns) {
 }
 
 function pointFrom(coordinates) {
-  const [lon, lat] = listOf(coordinates);
+  const [lon, lat] = listOf(coordinates).map(degrees);
   if (Number.isFinite(lon) && Number.isFinite(lat) && !isOnEarth(lon, lat)) {
     throw new OperatorError(`[${lon}, ${lat}] is not a longitude and a latitude. Export it in that order (EPSG:4326).`);
   }

@@ -50,6 +50,8 @@ export function createImporter(site) {
 
     async function save(table, rows) {
       if (table === 'tiles') return tiles.addToSet(source.id, rows);
+      // A place that the file has but cannot locate has not gone, so `replace` must leave it be.
+      if (table === 'unplaced') return recordSources(db, source, 'places', rows);
       await recordSources(db, source, table, rows);
       if (table === 'neighbourhoods') return saveNeighbourhoods(db, rows);
       for (const [outcome, count] of Object.entries(await savePlaces(db, rows))) places[outcome] += count;

@@ -5,23 +5,33 @@ const IN_PAGE = PAGE_SIZE - 1;
 const SCALE = 1e7;
 
 /**
- * The position of every node by its id, in 16 bytes each: a large city has more nodes than a Map can hold.
+ * The position of every node by its id, in 12 bytes each: a large city has more nodes than a Map can hold.
  * Add them all, in any order, and then look them up.
  */
 export function createNodeIndex() {
   const ids = [];
+  const bases = [];
   const positions = [];
   let count = 0;
   let sorted = true;
   let order = null;
   let lastFound = 0;
 
-  const idIn = (slot) => ids[slot >>> PAGE_BITS][slot & IN_PAGE];
+  const idIn = (slot) => bases[slot >>> PAGE_BITS] + ids[slot >>> PAGE_BITS][slot & IN_PAGE];
   const slotAt = (rank) => (order ? order[rank] : rank);
 
+  /** Ids have outgrown 32 bits, but those of one page are nearly always that close to its first. */
+  function compact(page) {
+    const base = ids[page][0];
+    if (!ids[page].every((id) => id >= base && id - base < 2 ** 32)) return;
+    bases[page] = base;
+    ids[page] = new Uint32Array(ids[page].map((id) => id - base));
+  }
+
   function rankOf(id) {
-    // A way's nodes were usually made one after another.
-    if (lastFound + 1 < count && idIn(slotAt(lastFound + 1)) === id) return lastFound + 1;
+    // A way's nodes were usually made together, so their ids run on.
+    const guess = lastFound + id - idIn(slotAt(lastFound));
+    if (guess >= 0 && guess < count && idIn(slotAt(guess)) === id) return guess;
     for (let low = 0, high = count - 1; low <= high;) {
       const middle = (low + high) >>> 1;
       const found = idIn(slotAt(middle));
@@ -37,6 +47,7 @@ export function createNodeIndex() {
       const at = count & IN_PAGE;
       if (at === 0) {
         ids.push(new Float64Array(PAGE_SIZE));
+        bases.push(0);
         positions.push(new Int32Array(PAGE_SIZE * 2));
       }
       if (count > 0 && id < idIn(count - 1)) sorted = false;
@@ -44,12 +55,13 @@ export function createNodeIndex() {
       ids[page][at] = id;
       positions[page][at * 2] = Math.round(lon * SCALE);
       positions[page][at * 2 + 1] = Math.round(lat * SCALE);
+      if (at === IN_PAGE) compact(page);
     },
 
     /** Gives `[lon, lat]`, or null for a node that the file lacks. */
     get(id) {
       if (!sorted) order ??= Uint32Array.from({ length: count }, (_, slot) => slot).sort((a, b) => idIn(a) - idIn(b));
-      const rank = rankOf(id);
+      const rank = count > 0 ? rankOf(id) : -1;
       if (rank < 0) return null;
       const slot = slotAt((lastFound = rank));
       const page = positions[slot >>> PAGE_BITS];

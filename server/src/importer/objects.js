@@ -6,16 +6,19 @@ import { addPath, boxOf, emptyOutline, pointAt } from './outline.js';
 
 const pointOf = (position) => pointAt(position?.lon, position?.lat);
 
-const cornersOf = ({ minlon, minlat, maxlon, maxlat }) =>
-  [pointAt(minlon, minlat), pointAt(maxlon, maxlat)].filter(Boolean);
+const cornersOf = (bounds) =>
+  [pointAt(bounds?.minlon, bounds?.minlat), pointAt(bounds?.maxlon, bounds?.maxlat)].filter(Boolean);
 
 /** Where Overpass says that an object is, when it was asked for `center` or `bb` in place of the shape. */
-const centreOf = ({ center, bounds }) =>
-  pointOf(center) ??
-  (bounds ? pointAt((bounds.minlon + bounds.maxlon) / 2, (bounds.minlat + bounds.maxlat) / 2) : null);
+function centreOf({ center, bounds }) {
+  const [low, high] = bounds ? cornersOf(bounds) : [];
+  return pointOf(center) ?? (high ? [(low[0] + high[0]) / 2, (low[1] + high[1]) / 2] : null);
+}
+
+const idOf = (value) => (typeof value === 'object' ? NaN : Number(value));
 
 /** An editor's new objects have negative ids, which change from one save to the next. */
-const sourceIdOf = ({ type, id }) => (/^[1-9]\d{0,15}$/.test(id) ? `${type}/${id}` : null);
+const sourceIdOf = ({ type, id }) => (Number.isSafeInteger(idOf(id)) && idOf(id) > 0 ? `${type}/${idOf(id)}` : null);
 
 /**
  * Reads a map file of any format, and calls `onObject({sourceId, tags, outline})` for each tagged object that
@@ -40,13 +43,13 @@ export async function readObjects(path, { isWanted, onObject, onProgress }) {
   }
 
   function pathOf({ geometry, nodes: ids }) {
-    const given = listOf(geometry).map(pointOf);
-    return given.some(Boolean) ? given : listOf(ids).map((id) => nodes.get(Number(id)));
+    const given = geometry && listOf(geometry).map(pointOf);
+    return given?.some(Boolean) ? given : listOf(ids).map((id) => nodes.get(idOf(id)));
   }
 
   function takeNode(node) {
     const point = pointOf(node);
-    if (point) nodes.add(Number(node.id), point[0], point[1]);
+    if (point && Number.isInteger(idOf(node.id))) nodes.add(idOf(node.id), point[0], point[1]);
     const tags = wantedTags(node);
     if (tags) onObject({ sourceId: sourceIdOf(node), tags, outline: { ...emptyOutline(), point } });
   }
@@ -56,11 +59,11 @@ export async function readObjects(path, { isWanted, onObject, onProgress }) {
     if (!tags) return;
     const members = listOf(relation.members).filter(Boolean);
     relations.push({ sourceId: sourceIdOf(relation), tags, members, centre: centreOf(relation) });
-    for (const { type, ref } of members) if (type === 'way') memberWays.set(Number(ref), []);
+    for (const { type, ref } of members) if (type === 'way') memberWays.set(idOf(ref), []);
   }
 
   function firstPass(element) {
-    if (Object.hasOwn(counts, element.type)) counts[element.type]++;
+    if (typeof element.type === 'string' && Object.hasOwn(counts, element.type)) counts[element.type]++;
     if (element.type === 'node') takeNode(element);
     else if (element.type === 'relation') holdRelation(element);
     else if (element.type === 'bounds') boxOf(cornersOf(element), bounds);
@@ -73,10 +76,10 @@ export async function readObjects(path, { isWanted, onObject, onProgress }) {
   function secondPass(way) {
     if (way.type !== 'way') return;
     const tags = wantedTags(way);
-    const isMember = memberWays.has(Number(way.id));
+    const isMember = memberWays.has(idOf(way.id));
     if (!tags && !isMember) return;
     const points = pathOf(way);
-    if (isMember && points.length) memberWays.set(Number(way.id), points);
+    if (isMember && points.length) memberWays.set(idOf(way.id), points);
     if (!tags) return;
     const outline = { ...emptyOutline(), point: centreOf(way) };
     addPath(outline, points);
@@ -86,14 +89,15 @@ export async function readObjects(path, { isWanted, onObject, onProgress }) {
   function takeRelation({ sourceId, tags, members, centre }) {
     const outline = { ...emptyOutline(), point: centre };
     for (const member of members) {
-      const ref = Number(member.ref);
+      const ref = idOf(member.ref);
       if (member.type === 'way') addPath(outline, member.geometry ? pathOf(member) : memberWays.get(ref), member.role);
       if (member.type === 'node') outline.point ??= pointOf(member) ?? nodes.get(ref);
     }
     onObject({ sourceId, tags, outline });
   }
 
-  const pass = (stage, onElement) => read(path, { onElement, onBytes: (bytes) => onProgress(stage, bytes / size) });
+  const wayless = new Set();
+  const pass = (stage, onElement) => read(path, { onElement, wayless, onBytes: (bytes) => onProgress(stage, bytes / size) });
   await pass('reading', firstPass);
   if (counts.way) await pass('shaping', secondPass);
   relations.forEach(takeRelation);

@@ -2,11 +2,18 @@
 // `{point, outer, inner, clipped}`. `outer` and `inner` list paths, which need not be joined or closed.
 // `clipped` says that part of it is missing from the file.
 
-export const isOnEarth = (lon, lat) =>
-  typeof lon === 'number' && typeof lat === 'number' && Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
+/** Degrees from a number or from its text, and otherwise NaN. */
+export const degrees = (value) =>
+  typeof value === 'number' ? value : typeof value === 'string' && value.trim() ? Number(value) : NaN;
 
-/** Exporters write 0, 0 for a position that they do not know. */
-export const pointAt = (lon, lat) => (isOnEarth(lon, lat) && (lon !== 0 || lat !== 0) ? [lon, lat] : null);
+export const isOnEarth = (lon, lat) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
+
+/** Null for what is no position. That includes 0, 0, which exporters write for one that they do not know. */
+export function pointAt(givenLon, givenLat) {
+  const lon = degrees(givenLon);
+  const lat = degrees(givenLat);
+  return isOnEarth(lon, lat) && (lon !== 0 || lat !== 0) ? [lon, lat] : null;
+}
 
 export const emptyOutline = () => ({ point: null, outer: [], inner: [], clipped: false });
 

@@ -3,6 +3,7 @@ const STAGES = {
   shaping: 'Tracing streets and areas',
   tiles: 'Saving the map',
   neighbourhoods: 'Saving neighbourhoods',
+  unplaced: 'Noting places with no position',
   places: 'Saving places',
 };
 

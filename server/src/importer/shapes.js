@@ -72,6 +72,7 @@ function bridge(chains) {
 }
 
 function ringsOf(paths, clipped) {
+  if (paths.length === 0) return paths;
   const chains = joinPaths(paths);
   const rings = chains.filter(isRing);
   const bridged = clipped ? bridge(chains.filter((chain) => !isRing(chain))) : [];

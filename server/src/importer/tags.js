@@ -26,7 +26,7 @@ const OTHER_NAME = /^(name:en|(alt|short|official|loc|int|old)_name(:en)?)$/;
 const NAME_LENGTH = 255;
 
 const valuesOf = (value) => value.split(';').map((one) => one.trim());
-const isOneOf = (value, wanted) => value !== undefined && valuesOf(value).some((one) => wanted.includes(one));
+const isOneOf = (value, wanted) => value !== undefined && valuesOf(value.toLowerCase()).some((one) => wanted.includes(one));
 const isSet = (value) => value !== undefined && value !== 'no';
 
 export const categoryOf = (tags) => CATEGORY_TAGS.find(([, key, wanted]) => isOneOf(tags[key], wanted))?.[0];
@@ -39,7 +39,7 @@ export const isSensitive = (tags) =>
   isSet(tags.social_facility) ||
   isSet(tags.place_of_worship) ||
   // `building` is what it was built as: a church that is now a pub has no religion.
-  (isOneOf(tags.building, WORSHIP) && isSet(tags.religion));
+  (isSet(tags.religion) && isOneOf(tags.building, WORSHIP));
 
 export const isClosed = (tags) => tags.disused === 'yes' || tags.abandoned === 'yes';
 

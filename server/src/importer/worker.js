@@ -2,9 +2,7 @@
 import { once } from 'node:events';
 import { parentPort, workerData } from 'node:worker_threads';
 import { OperatorError } from '../errors.js';
-import { createCatalogue } from './catalogue.js';
-import { createDrawing } from './drawing.js';
-import { readObjects } from './objects.js';
+import { readExtract } from './extract.js';
 
 // Small enough that other work gets the embedded database's one connection in between.
 const BATCH_ROWS = 500;
@@ -15,21 +13,6 @@ function onProgress(stage, fraction) {
   const percent = Math.floor(fraction * 100);
   if (stage !== last.stage || percent !== last.percent)
     parentPort.postMessage({ progress: (last = { stage, percent }) });
-}
-
-async function readFile(path) {
-  const catalogue = createCatalogue();
-  const drawing = createDrawing();
-  const { format, objects, bounds } = await readObjects(path, {
-    isWanted: (tags) => drawing.wants(tags) || catalogue.wants(tags),
-    onObject(object) {
-      if (catalogue.wants(object.tags)) catalogue.add(object);
-      if (drawing.wants(object.tags)) drawing.add(object);
-    },
-    onProgress,
-  });
-  if (objects === 0) throw new OperatorError('it holds no map objects.');
-  return { format, objects, ...catalogue.finish(), ...drawing.finish(bounds) };
 }
 
 async function handOver(table, rows, total) {
@@ -50,10 +33,11 @@ async function handOver(table, rows, total) {
 
 try {
   // Nothing is handed over until all of the file has been read, so a bad file changes nothing.
-  const { places, neighbourhoods, tiles, tileCount, ...summary } = await readFile(workerData.path);
+  const { places, neighbourhoods, unplaced, tiles, tileCount, ...summary } = await readExtract(workerData.path, onProgress);
   parentPort.postMessage({ summary: { ...summary, neighbourhoods: neighbourhoods.length, tiles: tileCount } });
   await handOver('tiles', tiles, tileCount);
   await handOver('neighbourhoods', neighbourhoods, neighbourhoods.length);
+  await handOver('unplaced', unplaced, unplaced.length);
   await handOver('places', places, places.length);
   parentPort.postMessage({ done: true });
 } catch (error) {

@@ -3,24 +3,32 @@ import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import GeoJSONVT from 'geojson-vt';
 import { MAX_ZOOM } from './layers.js';
 import { mergeTiles } from './merge.js';
+import { createSpool } from './spool.js';
 
-const BATCH_POINTS = 40_000;
+const BATCH_POINTS = 20_000;
 
-const countPoints = (coordinates) =>
-  typeof coordinates[0] === 'number' ? 1 : coordinates.reduce((sum, part) => sum + countPoints(part), 0);
+const EXTENT = 4096;
+
+function countPoints({ type, coordinates }) {
+  const paths = type === 'MultiPolygon' ? coordinates.map(([outer]) => outer) : coordinates;
+  return type === 'Point' ? 1 : paths.reduce((sum, path) => sum + path.length, 0);
+}
 
 /**
  * Cuts shapes into vector tiles. A city's shapes would not fit in memory as objects, so they are cut a batch at a
- * time, and each tile's encoded pieces are merged at the end.
+ * time. The encoded pieces wait on disk, and each tile's are merged at the end.
  */
 export function createCutter() {
   const batches = new Map();
   const pieces = new Map();
+  const spool = createSpool();
 
   function cut(style) {
+    // The top zoom is never simplified. For what shows only there, a huge tolerance saves building the other zooms.
+    const tolerance = style.minZoom === MAX_ZOOM ? EXTENT : 3;
     const index = new GeoJSONVT(
       { type: 'FeatureCollection', features: batches.get(style).features },
-      { maxZoom: MAX_ZOOM, indexMaxZoom: MAX_ZOOM, indexMaxPoints: 0 },
+      { maxZoom: MAX_ZOOM, indexMaxZoom: MAX_ZOOM, indexMaxPoints: 0, extent: EXTENT, tolerance },
     );
     batches.delete(style);
     for (const { z, x, y } of index.tileCoords) {
@@ -28,8 +36,7 @@ export function createCutter() {
       if (!tile || tile.features.length === 0) continue;
       const key = `${z}/${x}/${y}`;
       if (!pieces.has(key)) pieces.set(key, []);
-      // Copied, because the encoder's buffer may be twice as long as what it holds.
-      pieces.get(key).push(Buffer.from(fromGeojsonVt({ [style.layer]: tile }, { version: 2, extent: 4096 })));
+      pieces.get(key).push(spool.put(fromGeojsonVt({ [style.layer]: tile }, { version: 2, extent: EXTENT })));
     }
   }
 
@@ -37,8 +44,9 @@ export function createCutter() {
     for (const [key, parts] of pieces) {
       pieces.delete(key);
       const [z, x, y] = key.split('/').map(Number);
-      yield { z, x, y, data: new Uint8Array(gzipSync(mergeTiles(parts))) };
+      yield { z, x, y, data: new Uint8Array(gzipSync(mergeTiles(parts.map(spool.take)))) };
     }
+    spool.close();
   }
 
   return {
@@ -47,7 +55,7 @@ export function createCutter() {
       const batch = batches.get(style);
       const properties = { ...(style.kind && { kind: style.kind }), ...(name && { name }) };
       batch.features.push({ type: 'Feature', geometry, properties });
-      batch.points += countPoints(geometry.coordinates);
+      batch.points += countPoints(geometry);
       if (batch.points >= BATCH_POINTS) cut(style);
     },
 

@@ -13,6 +13,6 @@ export const damaged = (detail) => new OperatorError(`it is damaged (${detail}).
 /** Overpass answers a query that ran out of time or memory with a well-formed file that has only part of the result. */
 export function checkRemark(remark) {
   if (/runtime error/.test(remark)) {
-    throw new OperatorError(`it is incomplete, because Overpass gave up: "${remark.trim()}" Run the query again.`);
+    throw new OperatorError(`it is incomplete, because Overpass gave up: ${remark.trim()} Run the query again.`);
   }
 }

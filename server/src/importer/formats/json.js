@@ -1,4 +1,4 @@
-import { JSONParser, TokenType } from '@streamparser/json';
+import { JSONParser, TokenParserError, TokenType, TokenizerError } from '@streamparser/json';
 import { OperatorError } from '../../errors.js';
 import { checkRemark, damaged, notMapData, truncated } from './faults.js';
 import { textOf } from './text.js';
@@ -14,7 +14,7 @@ const NESTING = {
 
 function checkCrs(crs) {
   const name = crs?.properties?.name;
-  if (name && !/CRS:?84|4326/i.test(name)) {
+  if (typeof name === 'string' && !/CRS:?84|4326/i.test(name)) {
     throw new OperatorError(`its coordinates are in ${name}. Export it as longitude and latitude (EPSG:4326).`);
   }
 }
@@ -29,15 +29,18 @@ export async function readJson(path, { onElement, onBytes }) {
   let depth = 0;
   let isMapData = false;
   let root = {};
+  let position = 0;
 
   parser.onValue = ({ value, key, stack }) => {
     if (stack.length > 1) {
-      if (value !== null && typeof value === 'object') onElement(value);
-    } else if (key === 'remark') checkRemark(String(value));
+      const isObject = value !== null && typeof value === 'object';
+      if (isObject) onElement(stack[1].key === 'features' ? { ...value, type: 'Feature' } : value);
+    } else if (key === 'remark') checkRemark(JSON.stringify(value));
     else if (key === 'crs') checkCrs(value);
     else root[key] = value;
   };
-  parser.onToken = ({ token, value }) => {
+  parser.onToken = ({ token, value, offset }) => {
+    position = offset;
     depth += NESTING[token] ?? 0;
     if (depth === 1 && LISTS.includes(value)) isMapData = true;
     if (depth > 0) return;
@@ -48,9 +51,8 @@ export async function readJson(path, { onElement, onBytes }) {
     root = {};
   };
   parser.onError = (error) => {
-    throw error instanceof OperatorError
-      ? error
-      : damaged(`its JSON is not valid: ${error.message.split(' in state')[0]}`);
+    if (!(error instanceof TokenizerError || error instanceof TokenParserError)) throw error;
+    throw damaged(`its JSON is not valid near byte ${position}: ${error.message.split(/ in state| at chunk/)[0]}`);
   };
 
   // osmium starts each line of a sequence with a record separator.

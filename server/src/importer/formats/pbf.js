@@ -59,14 +59,17 @@ async function* blocksOf(path) {
   }
 }
 
-export async function readPbf(path, { onElement, onBytes }) {
+/** Notes the blocks that hold no ways in the set `wayless`, and passes over those that are in it already. */
+export async function readPbf(path, { onElement, onBytes, wayless }) {
   for await (const { type, offset, bytes, end } of blocksOf(path)) {
+    if (wayless.has(offset)) continue;
     if (type !== 'OSMHeader' && type !== 'OSMData') throw damaged(`an unknown block at byte ${offset}`);
     const elements = decode(offset, () => (type === 'OSMData' ? parse(unpack(bytes), {}) : readHeader(unpack(bytes))));
     for (const element of elements) {
       if (element.refs) element.nodes = element.refs;
       onElement(element);
     }
+    if (!elements.some((element) => element.type === 'way')) wayless.add(offset);
     onBytes(end);
   }
 }

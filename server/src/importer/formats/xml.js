@@ -5,11 +5,6 @@ import { textOf } from './text.js';
 
 const ELEMENTS = new Set(['node', 'way', 'relation']);
 
-const positionOf = ({ lat, lon }) => (lat && lon ? { lat: Number(lat), lon: Number(lon) } : null);
-
-const boundsOf = (attributes) =>
-  Object.fromEntries(Object.entries(attributes).map(([side, value]) => [side, Number(value)]));
-
 function checkRoot(name) {
   if (name === 'osmChange') throw new OperatorError('it is a change file. Give the whole extract.');
   if (name !== 'osm') throw notMapData(`it is XML that starts with <${name}>`);
@@ -19,17 +14,15 @@ function addChild(element, name, attributes) {
   if (name === 'tag') {
     if (attributes.k && attributes.v) (element.tags ??= {})[attributes.k] = attributes.v;
   } else if (name === 'member') {
-    const { type, ref, role } = attributes;
-    (element.members ??= []).push({ type, ref: Number(ref), role, ...positionOf(attributes) });
+    const { type, ref, role, lat, lon } = attributes;
+    (element.members ??= []).push({ type, ref, role, lat, lon });
   } else if (name === 'nd') {
     // Overpass's `out geom` puts positions on a way's <nd>s, and nests more of them in a relation's members.
     const owner = element.members?.at(-1) ?? element;
-    if (attributes.ref) (owner.nodes ??= []).push(Number(attributes.ref));
-    (owner.geometry ??= []).push(positionOf(attributes));
-  } else if (name === 'center') {
-    element.center = positionOf(attributes);
-  } else if (name === 'bounds') {
-    element.bounds = boundsOf(attributes);
+    if (attributes.ref) (owner.nodes ??= []).push(attributes.ref);
+    (owner.geometry ??= []).push(attributes);
+  } else if (name === 'center' || name === 'bounds') {
+    element[name] = attributes;
   }
 }
 
@@ -41,8 +34,8 @@ export async function readXml(path, { onElement, onBytes }) {
   parser.on('opentag', ({ name, attributes }) => {
     if (depth++ === 0) checkRoot(name);
     else if (element) addChild(element, name, attributes);
-    else if (ELEMENTS.has(name)) element = { type: name, id: Number(attributes.id), ...positionOf(attributes) };
-    else if (name === 'bounds') onElement({ ...boundsOf(attributes), type: name });
+    else if (ELEMENTS.has(name)) element = { type: name, id: attributes.id, lat: attributes.lat, lon: attributes.lon };
+    else if (name === 'bounds') onElement({ ...attributes, type: name });
     else if (name === 'remark') parser.on('text', checkRemark);
   });
   parser.on('closetag', ({ name, attributes }) => {
