@@ -55,7 +55,11 @@ function encodeElements(type, elements) {
 }
 
 export const pbfHeader = ({ needs = [], bbox } = {}) =>
-  frame('OSMHeader', encode(HeaderBlock, { bbox, required_features: ['OsmSchema-V0.6', 'DenseNodes', ...needs] }), true);
+  frame(
+    'OSMHeader',
+    encode(HeaderBlock, { bbox, required_features: ['OsmSchema-V0.6', 'DenseNodes', ...needs] }),
+    true,
+  );
 
 /** The blocks that follow the header. */
 export function pbfBlocks(elements, { packed = true } = {}) {

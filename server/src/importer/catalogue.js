@@ -65,7 +65,13 @@ export function createCatalogue() {
     finish() {
       const categories = Object.fromEntries(CATEGORIES.map((category) => [category, 0]));
       for (const { category } of places.values()) categories[category]++;
-      return { places: inOrder(places), neighbourhoods: inOrder(neighbourhoods), unplaced: inOrder(unplaced), categories, skipped };
+      return {
+        places: inOrder(places),
+        neighbourhoods: inOrder(neighbourhoods),
+        unplaced: inOrder(unplaced),
+        categories,
+        skipped,
+      };
     },
   };
 }

@@ -18,7 +18,7 @@ export async function readExtract(path, onProgress = () => {}) {
     onProgress,
   });
   if (objects === 0) throw new OperatorError('it holds no map objects.');
-  if (!hasWanted) throw new OperatorError('nothing in it has the OpenStreetMap tags of a place or a street, such as amenity=cafe.');
+  if (!hasWanted)
+    throw new OperatorError('nothing in it has the OpenStreetMap tags of a place or a street, such as amenity=cafe.');
   return { format, objects, ...catalogue.finish(), ...drawing.finish(bounds) };
 }
-

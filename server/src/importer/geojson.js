@@ -25,7 +25,13 @@ const foldedTags = (text) =>
 function sourceIdOf({ id, geometry }, columns) {
   const type = columns['@type'] ?? columns.osm_type ?? columns.element_type ?? columns.element ?? columns.type;
   const number = columns['@id'] ?? columns.osm_id ?? columns.osmid ?? columns.id;
-  const spellings = [typeof id === 'string' ? id : '', columns['@id'], columns.full_id, columns.id, `${type}/${number}`];
+  const spellings = [
+    typeof id === 'string' ? id : '',
+    columns['@id'],
+    columns.full_id,
+    columns.id,
+    `${type}/${number}`,
+  ];
   for (const spelling of spellings) {
     // overpass-turbo writes way/123 and osmium w123. osmium's areas are twice a way's id, or one more for a relation.
     const [, word, digits] = /^(node|way|relation|[nwra])s?(?:_poly|_line)?\/?(\d{1,15})$/i.exec(spelling) ?? [];

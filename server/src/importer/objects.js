@@ -97,7 +97,8 @@ export async function readObjects(path, { isWanted, onObject, onProgress }) {
   }
 
   const wayless = new Set();
-  const pass = (stage, onElement) => read(path, { onElement, wayless, onBytes: (bytes) => onProgress(stage, bytes / size) });
+  const pass = (stage, onElement) =>
+    read(path, { onElement, wayless, onBytes: (bytes) => onProgress(stage, bytes / size) });
   await pass('reading', firstPass);
   if (counts.way) await pass('shaping', secondPass);
   relations.forEach(takeRelation);

@@ -26,7 +26,8 @@ const OTHER_NAME = /^(name:en|(alt|short|official|loc|int|old)_name(:en)?)$/;
 const NAME_LENGTH = 255;
 
 const valuesOf = (value) => value.split(';').map((one) => one.trim());
-const isOneOf = (value, wanted) => value !== undefined && valuesOf(value.toLowerCase()).some((one) => wanted.includes(one));
+const isOneOf = (value, wanted) =>
+  value !== undefined && valuesOf(value.toLowerCase()).some((one) => wanted.includes(one));
 const isSet = (value) => value !== undefined && value !== 'no';
 
 export const categoryOf = (tags) => CATEGORY_TAGS.find(([, key, wanted]) => isOneOf(tags[key], wanted))?.[0];

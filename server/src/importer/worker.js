@@ -33,7 +33,10 @@ async function handOver(table, rows, total) {
 
 try {
   // Nothing is handed over until all of the file has been read, so a bad file changes nothing.
-  const { places, neighbourhoods, unplaced, tiles, tileCount, ...summary } = await readExtract(workerData.path, onProgress);
+  const { places, neighbourhoods, unplaced, tiles, tileCount, ...summary } = await readExtract(
+    workerData.path,
+    onProgress,
+  );
   parentPort.postMessage({ summary: { ...summary, neighbourhoods: neighbourhoods.length, tiles: tileCount } });
   await handOver('tiles', tiles, tileCount);
   await handOver('neighbourhoods', neighbourhoods, neighbourhoods.length);

@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { readdirSync, rmSync } from 'node:fs';
+import { after, before, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { createClient, until } from '../testing/client.js';
+import { launch } from '../testing/services.js';
+import { beginSignIn } from '../testing/sign-in.js';
+import { scratchFolder } from '../testing/storage.js';
+
+const DEMO = fileURLToPath(new URL('../bin/demo.js', import.meta.url));
+const folder = scratchFolder();
+let demo, visitor, start, cell;
+
+const read = async (path) => (await visitor.get(path)).body;
+
+before(async () => {
+  // Either of these settings would stop a real server from starting.
+  const env = { PORT: '0', TMPDIR: folder, DATABASE_URL: 'nonsense', SMTP_URL: 'nonsense' };
+  demo = await launch(process.execPath, [DEMO], /Listening on (\S+)\n/, { env });
+  const { page, exchange } = await beginSignIn(demo.ready[1]);
+  const asked = await page.submit('/auth/email', { email: 'visitor@example.com' });
+  const [, code] = await until(() => /Sign-in code for \S+ (\d{6})/.exec(demo.output()));
+  const { body: tokens } = await exchange(await asked.submit('/auth/code', { code }));
+  visitor = createClient(
+    () => demo.ready[1],
+    () => tokens.access_token,
+  );
+  await visitor.post('/me', { handle: 'visitor' });
+  ({ start } = (await read('/site')).demo);
+  ({ cell } = (await visitor.post('/location', start)).body);
+});
+
+after(async () => {
+  await demo?.stop();
+  rmSync(folder, { recursive: true });
+});
+
+test('the visitor starts by the busiest place, with others rising and fading around it', async () => {
+  const { places } = await read('/places');
+  const directions = places.map(({ direction }) => direction);
+  assert.deepEqual([places.length, directions.includes('rising'), directions.includes('fading')], [20, true, true]);
+  assert.equal((await visitor.post('/checkins', { placeId: places[0].id, ...start })).body.pointsAwarded, 10);
+  assert.ok((await read(`/places/${places[0].id}/reviews`)).reviews.length > 0);
+});
+
+test('no tab is empty, and everyone else is labelled as simulated', async () => {
+  const { messages } = await read(`/chats/${cell}/messages`);
+  assert.ok(messages.some(({ replyToId }) => replyToId) && messages.some(({ placeId }) => placeId));
+  assert.ok((await read('/chats')).chats.filter(({ lastMessageAt }) => lastMessageAt).length >= 4);
+  assert.ok((await read('/feed')).posts.some(({ mediaType }) => mediaType === 'photo'));
+  const { entries } = await read('/leaderboard?period=all');
+  assert.equal(entries.length, 50);
+  assert.ok([...messages, ...entries].every(({ handle }) => /^(sim_|visitor$)/.test(handle)));
+});
+
+test('the crowd goes on checking in', async () => {
+  const socket = await visitor.socket();
+  socket.send({ type: 'watch', cell });
+  assert.ok((await socket.next('trend')).trendScore > 0);
+  socket.close();
+});
+
+test('stopping it leaves nothing behind', async () => {
+  assert.equal(readdirSync(folder).length, 1);
+  assert.equal(await demo.stop('SIGINT'), 0);
+  assert.deepEqual(readdirSync(folder), []);
+});

@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { after, before, test } from 'node:test';
+import { runProgram } from '../../../testing/process.js';
+import { startTestServer } from '../../../testing/server.js';
+import { LANDMARKS, TEST_TOWN, importTestTown } from '../../../testing/test-town.js';
+import { asPbf, cafe, fileOf, node, through, way } from './files.js';
+
+let server;
+before(async () => (server = await startTestServer()));
+after(() => server.close());
+
+const importFile = (...given) => server.site.importer.importFile(...given);
+const importAs = (name, elements, options) => importFile(fileOf(asPbf(elements), name), options);
+const rowsOf = (table) => server.site.db.selectFrom(table).selectAll().execute();
+const placeOf = async (id) => (await rowsOf('places')).find(({ sourceId }) => sourceId === `node/${id}`);
+const everything = () => Promise.all(['places', 'neighbourhoods', 'importSources', 'tileSets', 'tiles'].map(rowsOf));
+const admin = (...words) =>
+  runProgram('admin', { DATA_DIR: server.config.DATA_DIR, PORT: server.config.PORT }, 'import', ...words);
+
+test("the test town's landmarks are as it says", async () => {
+  const rows = await importTestTown(server.site);
+  for (const [key, landmark] of Object.entries(LANDMARKS)) assert.deepEqual({ ...rows[key], ...landmark }, rows[key]);
+});
+
+test('a newer file updates a place and keeps its id, check-ins and reviews', async () => {
+  const first = [node(101, [0, 0], cafe('Before')), node(102, [5, 5], cafe('Same'))];
+  await importAs('newer.osm.pbf', first);
+  const { id, lat, lon, cell } = await placeOf(101);
+  const ann = await server.signUp('ann', { lat, lon });
+  await ann.post('/checkins', { placeId: id, lat, lon });
+  await ann.put('/reviews', { placeId: id, stars: 4, text: 'Good' });
+  const trending = async () => (await ann.get(`/places?cell=${cell}`)).body.places;
+  assert.equal((await trending())[0].name, 'Before');
+
+  assert.deepEqual((await importAs('newer.osm.pbf', first)).places, { added: 0, updated: 0, unchanged: 2, retired: 0 });
+  const report = await importAs('newer.osm.pbf', [node(101, [1, 0], cafe('After')), node(103, [9, 9], cafe('New'))]);
+  assert.deepEqual(report.places, { added: 1, updated: 1, unchanged: 0, retired: 0 });
+  const [place] = await trending();
+  assert.deepEqual([place.id, place.name, place.checkins24h, place.reviewCount], [id, 'After', 1, 1]);
+  assert.equal((await placeOf(102)).retired, false);
+});
+
+test('replace retires only what earlier files of the same name had, and a later file brings it back', async () => {
+  const [kept, closed, elsewhere] = [201, 202, 203].map((id) => node(id, [id, 0], cafe(`Café ${id}`)));
+  const unplaced = { type: 'node', id: 204, lat: 0, lon: 0, tags: cafe('Lost') };
+  const suburb = node(205, [0, 0], { place: 'suburb', name: 'Renamed away' });
+  await importAs('city.osm.pbf', [kept, closed, node(204, [0, 0], unplaced.tags), suburb]);
+  await importAs('other.osm.pbf', [elsewhere]);
+  await importAs('city.osm.pbf', [kept]);
+  const { id } = await placeOf(202);
+
+  assert.equal((await importAs('city.osm.pbf', [kept, unplaced], { replace: true })).places.retired, 1);
+  const retiredIds = (await rowsOf('places')).filter((place) => place.retired).map((place) => place.id);
+  assert.deepEqual(retiredIds, [id]);
+  assert.ok(!(await rowsOf('neighbourhoods')).some(({ name }) => name === 'Renamed away'));
+
+  await importAs('city.osm.pbf', [kept, closed]);
+  assert.deepEqual([(await placeOf(202)).id, (await placeOf(202)).retired], [id, false]);
+});
+
+const MANY = asPbf([
+  ...Array.from({ length: 1200 }, (_, index) => node(1000 + index, [index, 0], cafe('Café'))),
+  ...way(1, through('0,0 9,9'), { highway: 'primary' }),
+]);
+
+test('a file that fails at its very end changes nothing', async () => {
+  const unchanged = await everything();
+  await assert.rejects(
+    importFile(fileOf(MANY.subarray(0, -1), 'city.osm.pbf'), { replace: true }),
+    /Cannot import city\.osm\.pbf: it is truncated.*Nothing was changed/,
+  );
+  assert.deepEqual(await everything(), unchanged);
+});
+
+test('imports that are asked for at once take turns, and tell their progress', async () => {
+  const heard = [];
+  const reports = await Promise.all(
+    [0, 1].map(() => importFile(fileOf(MANY), { onProgress: (one) => heard.push(one) })),
+  );
+  assert.deepEqual([reports[0].places.added, reports[1].places.unchanged], [1200, 1200]);
+  assert.deepEqual(heard.at(-1), { stage: 'places', percent: 100 });
+});
+
+test('the import command uploads to the running server and prints its report or its refusal', async () => {
+  const done = await admin('--replace', TEST_TOWN);
+  assert.equal(done.code, 0);
+  assert.match(done.output, /Reading: 100%[^]*Imported 9 places from test-town\.osm[^]*1 with no name; 1 clinics/);
+
+  const refused = await admin(fileOf(readFileSync(TEST_TOWN).subarray(0, 2000), 'cut.osm'));
+  assert.equal(refused.code, 1);
+  assert.match(refused.output, /Cannot import cut\.osm: it is truncated/);
+});
+
+test('only staff may import, and they must name the file', async () => {
+  const bob = await server.signUp('bob');
+  assert.equal((await bob.post('/staff/import?name=map', { elements: [] })).status, 401);
+  assert.equal((await server.staff.post('/staff/import', { elements: [] })).status, 400);
+});
