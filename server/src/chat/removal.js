@@ -1,4 +1,5 @@
 import { LIFETIME } from '@hereabouts/core/expiry';
+import { HOUR } from '@hereabouts/core/time';
 import { sql } from 'kysely';
 import { notFound } from '../errors.js';
 import { firstIdAt } from './id-times.js';
@@ -61,7 +62,7 @@ export function createRemoval({ db, bus, clock, media }, history) {
         await announce('chat-removed', rows);
         more = rows.length >= EXPIRY_BATCH;
       }
-      await endMemberships('seenAt', '<=', now - LIFETIME);
+      await endMemberships(sql`seen_hour <= ${Math.floor((now - LIFETIME) / HOUR)} and seen_at <= ${now - LIFETIME}`);
     },
 
     /** What moderation and account deletion need. */

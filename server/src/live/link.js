@@ -3,7 +3,7 @@ import { frameBytes } from './framing.js';
 /** A socket that has this much waiting for it is cut off. It will reconnect and fetch what it missed. */
 const MOST_BUFFERED = 2 * 1024 * 1024;
 const CLOSE_WITHIN = 2000;
-const WRITES_A_TURN = 256;
+const WRITES_A_TURN = 128;
 // Below this, copying chunks together costs less than handing them over one by one.
 const WORTH_COPYING = 4096;
 

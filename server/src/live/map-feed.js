@@ -7,7 +7,7 @@ import { Groups, overlaps } from './groups.js';
 // Expiry is noticed up to 2 s late, and a `room` frame is due within 3 s.
 const ROOM_FRAME_DELAY = 750;
 // Short queries let commits in between on the embedded database's one connection.
-const ROOMS_A_QUERY = 20;
+const ROOMS_A_QUERY = 10;
 
 /** Sends `trend` frames to the maps within 3 km of each place. */
 export function feedTrends({ bus }, { watchers }) {

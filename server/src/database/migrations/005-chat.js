@@ -29,10 +29,12 @@ export default [
     chat_id text collate "C" not null,
     user_id text collate "C" not null references users on delete cascade,
     seen_at bigint not null,
+    seen_hour bigint generated always as (seen_at / 3600000) stored,
     primary key (chat_id, user_id)
   )`,
   `create index chat_members_user on chat_members (user_id)`,
-  `create index chat_members_seen on chat_members (seen_at)`,
+  // Every message moves `seen_at`. With only its hour indexed, that update touches no index and needs no vacuum.
+  `create index chat_members_seen on chat_members (seen_hour)`,
 
   `create table chat_reads (
     user_id text collate "C" not null references users on delete cascade,
