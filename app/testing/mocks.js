@@ -49,7 +49,7 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-image-manipulator', () => require('./fakeImageManipulator'));
 
 // The native map's parts become plain elements that keep their props. Skia is slow to load, so maps go without their
-// markers unless a test gives `loadPainter` its real work back.
+// markers unless a test calls `loadRealSkia`.
 jest.mock('react-native-maps', () => require('./fakeNativeMap'));
 jest.mock('../components/map/drawing/loadPainter', () => ({ loadPainter: jest.fn(() => new Promise(() => {})) }));
 

@@ -18,7 +18,7 @@ import PlaceCard from './PlaceCard';
 const TYPING_PAUSE_MS = 220;
 
 function useAfterPause(value) {
-  const [settled, setSettled] = useState(value);
+  const [settled, setSettled] = useState('');
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
@@ -34,7 +34,7 @@ export default function SearchResults({ text, cell, onChoose, style }) {
   const known = useInFront(usePlaces, (state) => state.known);
   const { data, error, isPlaceholderData, refetch } = useQuery({
     ...placesQuery(searchPlaces, { q, cell }),
-    enabled: Boolean(cell),
+    enabled: Boolean(q && cell),
     placeholderData: keepPreviousData,
   });
   const places = data?.ids.flatMap((id) => known.get(id)?.place ?? []) ?? [];

@@ -8,7 +8,7 @@ import { measureText } from './lettering';
 const NAME = { size: 12, weight: 700, outline: 3.5 };
 const QUIET_NAME = { size: 11.5, weight: 500, outline: 3 };
 const BADGE = { size: 10.5, weight: 800 };
-const MOST_NAME_WIDTH = 124;
+const MOST_NAME_WIDTH = 140;
 const HALO = 10;
 const RING_PIXELS = 384;
 

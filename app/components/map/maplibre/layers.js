@@ -46,6 +46,7 @@ export function createClearings(map) {
       'icon-size': ['get', 'size'],
       'icon-offset': ['array', 'number', 2, ['get', 'offset']],
       'icon-allow-overlap': true,
+      'icon-padding': 0,
     },
   });
 

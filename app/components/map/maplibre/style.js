@@ -45,8 +45,8 @@ function streetLayers(palette) {
     halo,
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 180,
-      'text-size': byZoom(14, 10, 18, 13),
+      'symbol-spacing': 120,
+      'text-size': 10.5,
       'text-max-angle': 35,
     },
   };

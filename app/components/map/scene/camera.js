@@ -4,7 +4,7 @@ import { EARTH_RADIUS_M, radians } from '@hereabouts/core/distance';
 // A camera is `{lat, lon, zoom}`, in Web Mercator. A frame is the `{width, height}` of the map that nothing covers,
 // and the camera looks at its middle. Screen points are measured from there, with y pointing down.
 export const WORLD_POINTS = 512;
-export const ZOOM = { least: 3, city: 12.5, area: 14.2, street: 16.6, full: 18.5 };
+export const ZOOM = { least: 3, city: 12.5, area: 14.2, street: 17, full: 18.5 };
 
 const MOST_LAT = 85.05;
 

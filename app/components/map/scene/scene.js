@@ -12,7 +12,7 @@ export const MARGIN = 90;
 
 const DOTS_FROM_ZOOM = 13.5;
 const ALL_NAMES_FROM_ZOOM = ZOOM.street + 0.6;
-const CLOSE_FROM_ZOOM = ZOOM.street - 0.2;
+const CLOSE_FROM_ZOOM = ZOOM.street - 0.6;
 // Quiet dots are a hint of what is there, and keep well apart so as not to compete.
 const DOT_ROOM = 30;
 const AREA_PER_LEADER = 24_000;
@@ -117,8 +117,10 @@ export function buildScene(input) {
     });
 
   const leading = placeAll(groups.slice(0, leaderCount).map((group) => ({ ...group, leading: true })));
-  leading.forEach(layout.label);
+  // A leader's name outranks a lesser marker, except at full zoom, where every marker is drawn.
+  if (!isFullZoom(camera)) leading.forEach(layout.label);
   const others = placeAll(groups.slice(leaderCount));
+  if (isFullZoom(camera)) leading.forEach(layout.label);
   if (me) layout.me(me);
   rings.forEach(layout.roomTag);
   // From afar, a name on everything would drown the leaders' names.

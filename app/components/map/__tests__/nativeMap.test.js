@@ -1,0 +1,157 @@
+import { cellAt, cellCentre } from '@hereabouts/core/cells';
+import { metresBetween } from '@hereabouts/core/distance';
+import { getPlacesInView } from '@hereabouts/core/wire/places';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PixelRatio, Platform } from 'react-native';
+import { themes } from '../../../constants/theme';
+import { useSettings } from '../../../stores/settings';
+import { nativeCamera } from '../../../testing/fakeNativeMap';
+import { fakeServer } from '../../../testing/fakeServer';
+import { goLive, renderMapScreen, servePlaces } from '../../../testing/mapScreens';
+import { signedIn } from '../../../testing/people';
+import { ALIADOS, aPlace, metresFrom } from '../../../testing/places';
+import { loadRealSkia } from '../../../testing/realSkia';
+import { renderScreen } from '../../../testing/renderScreen';
+import MapViewScreen from '../../../views/MapViewScreen';
+import MiniMap from '../MiniMap';
+import { ZOOM } from '../scene/camera';
+import { placeSize } from '../scene/sizes';
+
+const PATIENCE = { timeout: 30_000 };
+const CELL = cellAt(ALIADOS);
+const CENTRE = cellCentre(CELL);
+const hot = aPlace('Hot', { ...metresFrom(CENTRE, 300), category: 'nightlife', trendScore: 70 });
+const warm = aPlace('Warm', { ...metresFrom(CENTRE, -300), trendScore: 4 });
+const twins = ['Upstairs', 'Downstairs'].map((name) => aPlace(name, { ...metresFrom(CENTRE, 0, 400), trendScore: 9 }));
+const room = { id: CELL, memberCount: 7, lastMessageAt: Date.now(), messagesLastHour: 60 };
+
+let Skia;
+beforeAll(async () => {
+  Skia = await loadRealSkia();
+});
+beforeEach(() => useSettings.setState({ theme: 'light' }));
+
+const map = () => screen.UNSAFE_getByType('MapView');
+const marker = (identifier) => screen.UNSAFE_getByProps({ identifier }).props;
+const imageOf = (props) => props[Platform.OS === 'ios' ? 'icon' : 'image'];
+const decode = ({ uri }) =>
+  Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(uri.replace('data:image/png;base64,', '')));
+const landColour = () => map().props.customMapStyle[0].stylers[0].color;
+const happen = (event, nativeEvent) => act(async () => map().props[event]({ nativeEvent }));
+
+async function openMap() {
+  await signedIn({ at: ALIADOS });
+  servePlaces([hot, warm, ...twins], [room]);
+  const rendered = await renderMapScreen(MapViewScreen, 'Map View');
+  await happen('onMapReady');
+  await waitFor(() => marker('place:Hot'), PATIENCE);
+  return rendered;
+}
+
+async function restAt({ lat, lon }, zoom) {
+  nativeCamera.getCamera.mockResolvedValue({ center: { latitude: lat, longitude: lon }, zoom: zoom + 1 });
+  await happen('onRegionChangeComplete');
+}
+
+test("Google's map opens on the cell's centre, not on the user", async () => {
+  await openMap();
+  expect(map().props).toMatchObject({
+    provider: 'google',
+    initialCamera: { center: { latitude: CENTRE.lat, longitude: CENTRE.lon }, zoom: ZOOM.area + 1 },
+  });
+});
+
+test('markers are Skia images with no child views, larger for a higher score', async () => {
+  await openMap();
+  for (const { props } of screen.UNSAFE_getAllByType('Marker')) {
+    expect(props).toMatchObject({ tracksViewChanges: false });
+    expect(props.children).toBeUndefined();
+    expect(Object.values(props.anchor).every((share) => share >= 0 && share <= 1)).toBe(true);
+    expect(decode(imageOf(props)).width()).toBeGreaterThan(0);
+  }
+  const [large, small] = ['place:Hot', 'place:Warm'].map((id) => decode(imageOf(marker(id))));
+  expect(large.width() - small.width()).toBe((placeSize(70) - placeSize(4)) * PixelRatio.get());
+  expect(marker('place:Hot').coordinate).toEqual({ latitude: hot.lat, longitude: hot.lon });
+});
+
+test('a heat ring is an overlay whose bounds run north-east, then south-west', async () => {
+  await openMap();
+  const { bounds, image } = screen.UNSAFE_getByType('Overlay').props;
+  const [[north, east], [south, west]] = bounds;
+  expect([north > CENTRE.lat, east > CENTRE.lon, south < CENTRE.lat, west < CENTRE.lon]).toEqual([
+    true,
+    true,
+    true,
+    true,
+  ]);
+  expect(metresBetween({ lat: north, lon: west }, { lat: south, lon: west })).toBeCloseTo(570, 0);
+  expect(metresBetween({ lat: CENTRE.lat, lon: west }, { lat: CENTRE.lat, lon: east })).toBeCloseTo(570, 0);
+  expect(decode(image).width()).toBe(decode(image).height());
+});
+
+test('a change of theme restyles the same map and repaints its markers', async () => {
+  await openMap();
+  const [before, lightImage] = [map(), imageOf(marker('place:Hot')).uri];
+  expect(landColour()).toBe(themes.light.map.land);
+  await act(async () => useSettings.setState({ theme: 'dark' }));
+  expect(map()).toBe(before);
+  expect(landColour()).toBe(themes.dark.map.land);
+  expect(imageOf(marker('place:Hot')).uri).not.toBe(lightImage);
+});
+
+test('a marker opens its place, and a tap inside a ring opens its room', async () => {
+  const { currentRoute } = await openMap();
+  await happen('onMarkerPress', { id: 'place:Hot' });
+  expect(currentRoute()).toMatchObject({ name: 'PlaceDetail', params: { placeId: 'Hot' } });
+  await happen('onPress', { coordinate: { latitude: CENTRE.lat, longitude: CENTRE.lon } });
+  expect(currentRoute()).toMatchObject({ name: 'ChatRoom', params: { cell: CELL } });
+});
+
+test('a cluster zooms in, and at full zoom lists its members', async () => {
+  const { currentRoute } = await openMap();
+  await happen('onMarkerPress', { id: 'cluster:Downstairs' });
+  expect(nativeCamera.animateCamera.mock.lastCall[0].zoom).toBe(ZOOM.full + 1);
+  await restAt(twins[0], ZOOM.full);
+  await happen('onMarkerPress', { id: 'cluster:Downstairs' });
+  expect(screen.getByText('2 places here')).toBeOnTheScreen();
+  const member = screen.getByRole('button', { name: /^Upstairs/ });
+  await act(async () => fireEvent.press(member));
+  expect(currentRoute().params).toEqual({ placeId: 'Upstairs' });
+});
+
+test('a pan loads what is in view by its corner cells, and Recentre goes back', async () => {
+  await openMap();
+  await restAt(metresFrom(CENTRE, 5000), ZOOM.area);
+  const { query } = fakeServer.requestsTo(getPlacesInView).at(-1);
+  expect(cellCentre(query.southWest).lat).toBeGreaterThan(metresFrom(CENTRE, 3000).lat);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Recentre' })));
+  expect(nativeCamera.animateCamera.mock.lastCall[0].center).toEqual({ latitude: CENTRE.lat, longitude: CENTRE.lon });
+});
+
+test('a rise grows the marker, with a pulse that then ends', async () => {
+  await openMap();
+  const socket = await goLive();
+  const before = decode(imageOf(marker('place:Warm'))).width();
+  jest.useFakeTimers();
+  try {
+    socket.push({ type: 'trend', placeId: 'Warm', trendScore: 8, checkins24h: 2, direction: 'rising' });
+    await act(() => jest.advanceTimersByTimeAsync(200));
+    expect(screen.UNSAFE_getByType('Circle').props.center).toEqual({ latitude: warm.lat, longitude: warm.lon });
+    expect(decode(imageOf(marker('place:Warm'))).width()).toBeGreaterThan(before);
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    expect(screen.UNSAFE_queryByType('Circle')).toBeNull();
+  } finally {
+    jest.useRealTimers();
+    socket.stop();
+  }
+});
+
+test("the profile's map marks the centres of cells, and cannot be moved", async () => {
+  const cells = [{ cell: CELL, places: 3 }];
+  await renderScreen(() => <MiniMap cells={cells} />);
+  const layout = { width: 320, height: 180 };
+  await act(async () => fireEvent(screen.getByLabelText(/3 places in 1 area/), 'layout', { nativeEvent: { layout } }));
+  const { latitude, longitude } = (await waitFor(() => marker(`visits:${CELL}`))).coordinate;
+  expect(metresBetween({ lat: latitude, lon: longitude }, CENTRE)).toBeLessThan(0.01);
+  expect(map().props).toMatchObject({ provider: 'google', scrollEnabled: false, zoomEnabled: false });
+});

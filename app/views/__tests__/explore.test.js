@@ -1,0 +1,107 @@
+import { getPlacesInView, getTrending, searchPlaces } from '@hereabouts/core/wire/places';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { rememberPlaces } from '../../stores/places';
+import { usePosition } from '../../stores/position';
+import { nativeCamera } from '../../testing/fakeNativeMap';
+import { fakeServer } from '../../testing/fakeServer';
+import { goLive, renderMapScreen, servePlaces } from '../../testing/mapScreens';
+import { signedIn } from '../../testing/people';
+import { ALIADOS, aPlace, metresFrom } from '../../testing/places';
+import ExploreScreen from '../ExploreScreen';
+import MapViewScreen from '../MapViewScreen';
+
+jest.mock('@gorhom/bottom-sheet', () => {
+  const Sheet = ({ handleComponent: Handle, children }) => [<Handle key="handle" />, children];
+  return { __esModule: true, default: Sheet, BottomSheetScrollView: require('react-native').ScrollView };
+});
+
+const PATIENCE = { timeout: 30_000 };
+const cafe = aPlace('Cafe', { ...metresFrom(ALIADOS, 240), trendScore: 4, avgRating: 4.5, reviewCount: 2 });
+const club = aPlace('Club', { category: 'nightlife', trendScore: 12, direction: 'fading' });
+const garden = aPlace('Garden', { category: 'outdoors' });
+
+const ranking = () =>
+  screen.queryAllByLabelText(/^Number \d/).map(({ props }) => props.accessibilityLabel.split(', ')[1]);
+const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+
+async function explore(places, at = ALIADOS) {
+  await signedIn({ at });
+  servePlaces(places);
+  return renderMapScreen(ExploreScreen, 'Explore');
+}
+
+test('the sheet ranks what trends, with distance, rating and direction, and a row opens its place', async () => {
+  const { currentRoute } = await explore([cafe, club, garden]);
+  await waitFor(() => expect(ranking()).toEqual(['Club', 'Cafe']));
+  expect(screen.getByText('Fading')).toBeOnTheScreen();
+  await press('button', 'Number 2, Cafe, Food, trend score 4, steady, 240 m away, rated 4.5');
+  expect(currentRoute()).toMatchObject({ name: 'PlaceDetail', params: { placeId: 'Cafe' } });
+});
+
+test('it lists 20 at most, and none from beyond 3 km', async () => {
+  const many = Array.from({ length: 25 }, (_, index) => aPlace(`P${index}`, { trendScore: 30 - index }));
+  await explore([aPlace('Far', { ...metresFrom(ALIADOS, 4000), trendScore: 99 }), ...many]);
+  await waitFor(() => expect(ranking()).toEqual(many.slice(0, 20).map(({ name }) => name)));
+});
+
+test('a category filters the list, and an empty one says so above Nearby', async () => {
+  await explore([cafe, club, garden]);
+  await press('radio', 'Nightlife');
+  await waitFor(() => expect(ranking()).toEqual(['Club']));
+  await press('radio', 'Outdoors');
+  expect(await screen.findByText('Nothing trending here yet — be the first to check in')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Garden/ })).toBeOnTheScreen();
+});
+
+test('the order holds under a finger, and catches up after it lifts', async () => {
+  await explore([cafe, club]);
+  const socket = await goLive();
+  await waitFor(() => expect(ranking()).toEqual(['Club', 'Cafe']));
+  fireEvent(screen.getByLabelText('Trending'), 'touchStart');
+  socket.push({ type: 'trend', placeId: 'Cafe', trendScore: 40, checkins24h: 10, direction: 'rising' });
+  await screen.findByText('40', {}, PATIENCE);
+  expect(ranking()).toEqual(['Club', 'Cafe']);
+  fireEvent(screen.getByLabelText('Trending'), 'touchEnd');
+  await waitFor(() => expect(ranking()).toEqual(['Cafe', 'Club']), PATIENCE);
+  socket.stop();
+});
+
+test('offline it shows the saved places, and Retry drops those that have faded since', async () => {
+  await signedIn({ at: ALIADOS });
+  rememberPlaces([cafe, club], 0);
+  await renderMapScreen(ExploreScreen, 'Explore');
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  expect(ranking()).toEqual(['Club', 'Cafe']);
+  servePlaces([cafe]);
+  await press('button', 'Retry');
+  await waitFor(() => expect(ranking()).toEqual(['Cafe']));
+});
+
+test('without location it shows the city, and offers to turn location on', async () => {
+  usePosition.setState({ permission: 'denied', city: { name: 'Porto', cell: cafe.cell } });
+  await explore([cafe], null);
+  expect(await screen.findByRole('button', { name: 'Turn on location' })).toBeOnTheScreen();
+  await waitFor(() => expect(ranking()).toEqual(['Cafe']));
+  expect(screen.queryByRole('button', { name: 'Check in nearby' })).toBeNull();
+});
+
+test('only cells are sent to the server', async () => {
+  await explore([cafe]);
+  const queries = [getTrending, getPlacesInView].flatMap(fakeServer.requestsTo).map(({ query }) => query);
+  expect(queries.length).toBeGreaterThan(0);
+  expect(JSON.stringify(queries)).not.toMatch(/\d\.\d/);
+});
+
+test('Map View searches after a pause in typing, and flies to the choice', async () => {
+  await signedIn({ at: ALIADOS });
+  servePlaces([cafe]);
+  fakeServer.on(searchPlaces, { places: [cafe] });
+  await renderMapScreen(MapViewScreen, 'Map View');
+  await act(async () => screen.UNSAFE_getByType('MapView').props.onMapReady());
+  for (const text of ['c', 'ca', 'caf']) fireEvent.changeText(screen.getByLabelText('Search places'), text);
+  await screen.findByRole('button', { name: /^Cafe/ }, PATIENCE);
+  await press('button', /^Cafe/);
+  expect(fakeServer.requestsTo(searchPlaces).at(-1).query.q).toBe('caf');
+  expect(fakeServer.requestsTo(searchPlaces).map(({ query }) => query.q)).not.toContain('ca');
+  expect(nativeCamera.animateCamera.mock.lastCall[0].center).toEqual({ latitude: cafe.lat, longitude: cafe.lon });
+});
