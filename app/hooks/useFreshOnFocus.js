@@ -2,11 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { queryClient } from '../services/queryClient';
 
-/** A tab stays mounted, so its queries, those whose key starts with `name`, are asked again on each return to it. */
-export function useFreshOnFocus(name) {
+/** A tab stays mounted, so the queries under this key, which must be a constant, are asked again on each return to it. */
+export function useFreshOnFocus(queryKey) {
   useFocusEffect(
     useCallback(() => {
-      queryClient.refetchQueries({ queryKey: [name], type: 'active' }, { cancelRefetch: false });
-    }, [name]),
+      queryClient.refetchQueries({ queryKey, type: 'active' }, { cancelRefetch: false });
+    }, [queryKey]),
   );
 }

@@ -1,12 +1,13 @@
 import { toast } from '../stores/dialogs';
 import { ApiError } from './api';
 import { placeKey } from './places';
+import { LEADERBOARD_KEY, PROFILE_KEY } from './progress';
 import { queryClient } from './queryClient';
 import { blockPerson, reportItem } from './safety';
 
 /** Refetches what a new, changed or deleted post or review has moved: its `kind`'s lists, the points and its place. */
 export function refreshAfter(kind, placeId) {
-  const keys = [[kind], ['progress'], ...(placeId ? [placeKey(placeId)] : [])];
+  const keys = [[kind], PROFILE_KEY, LEADERBOARD_KEY, ...(placeId ? [placeKey(placeId)] : [])];
   for (const queryKey of keys) queryClient.invalidateQueries({ queryKey });
 }
 

@@ -2,14 +2,17 @@ import { getBadges, getLeaderboard, getVisitedCells } from '@hereabouts/core/wir
 import { refreshUser } from './account';
 import { call } from './api';
 
-const progressQuery = (endpoint, query) => ({
-  queryKey: ['progress', endpoint.path, query],
+export const PROFILE_KEY = ['profile'];
+export const LEADERBOARD_KEY = ['leaderboard'];
+
+const queryOf = (queryKey, endpoint, query) => ({
+  queryKey,
   queryFn: ({ signal }) => call(endpoint, { query, signal }),
 });
 
-export const badgesQuery = progressQuery(getBadges);
-export const visitsQuery = progressQuery(getVisitedCells);
-export const leaderboardQuery = (period) => progressQuery(getLeaderboard, { period });
+export const badgesQuery = queryOf([...PROFILE_KEY, 'badges'], getBadges);
+export const visitsQuery = queryOf([...PROFILE_KEY, 'visits'], getVisitedCells);
+export const leaderboardQuery = (period) => queryOf([...LEADERBOARD_KEY, period], getLeaderboard, { period });
 
 /** Points and streak come with the user, who is kept in the session. */
-export const userQuery = { queryKey: ['progress', 'user'], queryFn: refreshUser };
+export const userQuery = { queryKey: [...PROFILE_KEY, 'user'], queryFn: refreshUser };

@@ -24,9 +24,7 @@ import { useSession } from '../stores/session';
 const change = (fields) => useDraft.setState(fields);
 
 const audience = (place) =>
-  place
-    ? `Others see that you posted at ${place.name}, and when.`
-    : 'Others see an area about 1 km wide, never where you are in it.';
+  place ? `Others see that you posted at ${place.name}, and when.` : 'Others see a 1 km area, never your exact spot.';
 
 /** Sets where the draft goes when the screen opens: the place that it was opened from, or for a new draft "this area". */
 function useStartingPlace(placeId) {
@@ -81,12 +79,12 @@ export default function ComposeScreen({ navigation, route }) {
           <DraftMedia />
         </Card>
         {located && (
-          <Card style={styles.card}>
+          <Card style={styles.where}>
             <SectionLabel>Post to</SectionLabel>
-            <PlacePicker value={place} onChange={(chosen) => change({ place: chosen })} />
             <Text role={tooFar ? 'alert' : undefined} variant="caption" tone={tooFar ? 'danger' : 'secondary'}>
               {tooFar ? `${place.name} is not near you. Choose this area or a nearer place.` : audience(place)}
             </Text>
+            <PlacePicker value={place} onChange={(chosen) => change({ place: chosen })} />
           </Card>
         )}
         <Card>
@@ -102,4 +100,7 @@ export default function ComposeScreen({ navigation, route }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ card: { gap: space.md } }));
+const useStyles = makeStyles(({ space }) => ({
+  card: { gap: space.md },
+  where: { gap: space.sm, paddingBottom: space.sm },
+}));

@@ -21,7 +21,7 @@ export default function FeedScreen() {
   const unsent = postOutbox.useEntries(({ entries }) => entries.length);
   // Offline there may never be a cell, and the request is what turns the spinner into Retry.
   const { query, posts, time } = usePosts({ ...feedList, enabled: located || offline });
-  useFreshOnFocus('posts');
+  useFreshOnFocus(feedList.queryKey);
   useScrollToTop(list);
 
   useEffect(() => {

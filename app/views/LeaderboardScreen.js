@@ -10,7 +10,7 @@ import Screen from '../components/Screen';
 import Text from '../components/Text';
 import { useFreshOnFocus } from '../hooks/useFreshOnFocus';
 import { makeStyles } from '../hooks/useTheme';
-import { leaderboardQuery } from '../services/progress';
+import { LEADERBOARD_KEY, leaderboardQuery } from '../services/progress';
 import { useSession } from '../stores/session';
 
 const PERIODS = { weekly: 'This week', all: 'All time' };
@@ -21,12 +21,12 @@ export default function LeaderboardScreen() {
   const user = useSession((session) => session.user);
   const [period, setPeriod] = useState('weekly');
   const query = useQuery(leaderboardQuery(period));
-  useFreshOnFocus('progress');
+  useFreshOnFocus(LEADERBOARD_KEY);
 
   const { city, entries = [], me } = query.data ?? {};
   const isOwn = ({ userId }) => userId === user?.id;
   // The user's own rank is always on the first screenful: in the list if it is near the top, and else above it.
-  const ownRow = me && user && entries.length > 0 && !entries.slice(0, 5).some(isOwn);
+  const ownRow = me && user && entries.length > 0 && !entries.slice(0, 3).some(isOwn);
 
   return (
     <Screen sky>

@@ -13,6 +13,8 @@ import { usePages } from '../hooks/usePages';
 import { usePosts } from '../hooks/usePosts';
 import { makeStyles } from '../hooks/useTheme';
 import { myPostList } from '../services/posts/lists';
+import { PROFILE_KEY } from '../services/progress';
+import { queryClient } from '../services/queryClient';
 import { myReviewList } from '../services/reviews';
 
 const LISTS = { posts: 'Your posts', reviews: 'Your reviews' };
@@ -22,7 +24,8 @@ export default function ProfileScreen({ navigation }) {
   const [shown, setShown] = useState('posts');
   const { query, posts, time } = usePosts(myPostList);
   const reviews = usePages(myReviewList);
-  useFreshOnFocus('progress');
+  useFreshOnFocus(PROFILE_KEY);
+  useFreshOnFocus(myPostList.queryKey);
 
   const lists = {
     posts: {
@@ -46,6 +49,10 @@ export default function ProfileScreen({ navigation }) {
     },
   };
 
+  const list = lists[shown];
+  // A pull refreshes the whole page, not only the list at its foot.
+  const refetch = () => Promise.all([list.query.refetch(), queryClient.refetchQueries({ queryKey: PROFILE_KEY })]);
+
   return (
     <Screen sky>
       <Header
@@ -54,7 +61,8 @@ export default function ProfileScreen({ navigation }) {
       />
       <PagedList
         onSky
-        {...lists[shown]}
+        {...list}
+        query={{ ...list.query, refetch }}
         ListHeaderComponent={
           <View style={styles.head}>
             <ProfileSummary />
