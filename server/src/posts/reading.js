@@ -50,12 +50,24 @@ export function createPostReading({ db, clock }) {
     return presentPage(rows);
   }
 
-  /** Merges the head of each cell's index, so the work does not grow with the number of posts. */
+  /**
+   * Merges the head of each cell's index, so the work does not grow with the number of posts. If `count` cells each have
+   * a post as new as some id, nothing older than that id is wanted, which spares reading far into every cell.
+   */
   async function newestIds(cells, before, count) {
+    const unread = before ? sql`id < ${before}` : sql`true`;
     const { rows } = await sql`
-      select newest.id from unnest(${cells}::text[]) as around(cell)
+      with heads as materialized (
+        select around.cell, head.id from unnest(${cells}::text[]) as around(cell)
+        cross join lateral (
+          select id from posts where posts.cell = around.cell and ${unread} order by id desc limit 1
+        ) head
+        order by head.id desc limit ${count}
+      )
+      select newest.id from heads
       cross join lateral (
-        select id from posts where posts.cell = around.cell ${before ? sql`and id < ${before}` : sql``}
+        select id from posts where posts.cell = heads.cell and ${unread}
+          and id >= (select case when count(*) = ${count} then min(id) else '' end from heads)
         order by id desc limit ${count}
       ) newest
       order by newest.id desc limit ${count}`.execute(db);
