@@ -4,10 +4,13 @@ import { OperatorError } from '../src/errors.js';
 import { backup, restore } from './admin/backups.js';
 import { importFile } from './admin/import.js';
 import { dismiss, hide, reports, suspend, unsuspend } from './admin/moderation.js';
-import { connectAsStaff } from './admin/staff.js';
+import { withStaff } from './admin/staff.js';
 import { runCommand } from './command.js';
 
-/** Each is `{takes, summary, run}`. `takes` names its arguments, and `run({config, staff}, ...arguments)` does it. */
+/**
+ * Each is `{takes, summary, run}`. `takes` names its arguments, and `run({staff}, ...arguments)` does it. One that works
+ * `alone`, with no server, is given `{config}` instead.
+ */
 const COMMANDS = {
   import: importFile,
   reports,
@@ -30,11 +33,11 @@ await runCommand(async () => {
   const [name, ...given] = process.argv.slice(2);
   if (['help', '--help', '-h'].includes(name)) return console.log(USAGE);
   if (!Object.hasOwn(COMMANDS, name)) throw new OperatorError(name ? `There is no command ${name}.\n${USAGE}` : USAGE);
-  const { takes, run } = COMMANDS[name];
+  const { takes, alone, run } = COMMANDS[name];
   const least = takes.filter((word) => !word.startsWith('[')).length;
   if (given.length < least || given.length > takes.length) {
     throw new OperatorError(`Usage: npm run admin -- ${usageOf(name)}`);
   }
   const config = readConfig(process.env);
-  return run({ config, staff: connectAsStaff(config) }, ...given);
+  return alone ? run({ config }, ...given) : withStaff(config, (staff) => run({ staff }, ...given));
 });

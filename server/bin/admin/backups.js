@@ -26,6 +26,7 @@ export const backup = {
 export const restore = {
   takes: ['FILE'],
   summary: 'Fill an empty site from a backup, while its server is stopped',
+  alone: true,
   async run({ config }, file) {
     await restoreBackup(file, config, createLog(config.LOG_LEVEL));
     console.log(`Restored ${file}. Start the server.`);

@@ -1,14 +1,20 @@
 import { X509Certificate } from 'node:crypto';
+import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
+import { connect } from 'node:net';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { listeningUrl } from '../../src/config.js';
+import { databaseExists } from '../../src/database/open.js';
 import { OperatorError } from '../../src/errors.js';
 import { readCertificate } from '../../src/http/transport.js';
 import { findSecret } from '../../src/secrets.js';
 
-const SAME_SETTINGS = 'Start it first, and give this command the same settings.';
+const noSite = ({ DATA_DIR }) =>
+  new OperatorError(
+    `There is no site in ${DATA_DIR}. Start the server first, and give this command the same settings.`,
+  );
 
 /** The certificate names the public address and not this one, so we trust exactly the one in TLS_CERT instead. */
 function pinnedTo({ cert }) {
@@ -24,14 +30,8 @@ function pinnedTo({ cert }) {
 function send(url, options, body) {
   return new Promise((resolve, reject) => {
     const request = (url.protocol === 'https:' ? https : http).request(url, { ...options, agent: false }, resolve);
-    request.on('error', ({ code, message }) =>
-      reject(
-        new OperatorError(
-          code === 'ECONNREFUSED'
-            ? `No server is running at ${url.origin}. ${SAME_SETTINGS}`
-            : `The server at ${url.origin} could not be reached: ${message}`,
-        ),
-      ),
+    request.on('error', ({ message }) =>
+      reject(new OperatorError(`The server at ${url.origin} could not be reached: ${message}`)),
     );
     if (body instanceof Readable) body.on('error', reject).pipe(request);
     else request.end(body && JSON.stringify(body));
@@ -42,12 +42,11 @@ function send(url, options, body) {
  * The staff API of the running server. `call(endpoint, {params, query, body})` gives the decoded reply, and `open` the
  * response as a stream. A `body` that is a stream goes as application/octet-stream. Both throw an OperatorError.
  */
-export function connectAsStaff(config) {
-  const origin = listeningUrl(config, config.PORT);
+function connectAsStaff(config, origin) {
+  const secret = findSecret(config, 'STAFF_SECRET');
+  if (!secret) throw noSite(config);
 
   async function open({ method, path }, { params, query, body } = {}) {
-    const secret = findSecret(config, 'STAFF_SECRET');
-    if (!secret) throw new OperatorError(`No server is running on ${config.DATA_DIR}. ${SAME_SETTINGS}`);
     const url = new URL(
       path.replace(/:(\w+)/g, (match, name) => encodeURIComponent(params[name])),
       origin,
@@ -75,4 +74,32 @@ export function connectAsStaff(config) {
     open,
     call: async (endpoint, parts) => endpoint.reply.parse(JSON.parse(await text(await open(endpoint, parts)))),
   };
+}
+
+async function isListening({ HOST, PORT }) {
+  const probe = connect(PORT, HOST);
+  try {
+    await once(probe, 'connect');
+    return true;
+  } catch (error) {
+    return error.code !== 'ECONNREFUSED';
+  } finally {
+    probe.destroy();
+  }
+}
+
+/**
+ * Runs `work(staff)` against the site's server. If that is stopped, one is started on loopback for the time it takes;
+ * the database's lock keeps it from running beside one that listens elsewhere.
+ */
+export async function withStaff(config, work) {
+  if (await isListening(config)) return work(connectAsStaff(config, listeningUrl(config, config.PORT)));
+  if (!databaseExists(config) || !findSecret(config, 'AUTH_SECRET')) throw noSite(config);
+  const { startServer } = await import('../../src/server.js');
+  const { url, close } = await startServer({ config: { ...config, HOST: '127.0.0.1', PORT: 0, LOG_LEVEL: 'error' } });
+  try {
+    await work(connectAsStaff(config, url));
+  } finally {
+    await close();
+  }
 }

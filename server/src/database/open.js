@@ -6,8 +6,13 @@ import { lockFolder } from './folder-lock.js';
 import { migrate } from './migrate.js';
 import { openPostgresPool } from './postgres.js';
 
-async function openEmbedded(dataDir) {
-  const folder = path.join(dataDir, 'database');
+const embeddedFolder = ({ DATA_DIR }) => path.join(DATA_DIR, 'database');
+
+export const databaseExists = (config) => Boolean(config.DATABASE_URL) || existsSync(embeddedFolder(config));
+
+async function openEmbedded(config, onClose) {
+  onClose(lockFolder(config.DATA_DIR));
+  const folder = embeddedFolder(config);
   if (!existsSync(folder)) {
     // Made aside and then moved, so that a first start that is cut short leaves no half-made database.
     const draft = `${folder}.new`;
@@ -15,7 +20,9 @@ async function openEmbedded(dataDir) {
     await (await openEmbeddedPool(draft)).end();
     renameSync(draft, folder);
   }
-  return openEmbeddedPool(folder);
+  const pool = await openEmbeddedPool(folder);
+  onClose(() => pool.end());
+  return pool;
 }
 
 /**
@@ -24,10 +31,8 @@ async function openEmbedded(dataDir) {
  * The embedded database has one connection: inside a transaction, a query on `db` in place of the transaction waits
  * for ever.
  */
-export async function openDatabase({ DATABASE_URL, DATA_DIR }, log, onClose) {
-  if (!DATABASE_URL) onClose(lockFolder(DATA_DIR));
-  const pool = await (DATABASE_URL ? openPostgresPool(DATABASE_URL, log) : openEmbedded(DATA_DIR));
-  onClose(() => pool.end());
+export async function openDatabase(config, log, onClose) {
+  const pool = await (config.DATABASE_URL ? openPostgresPool(config, log, onClose) : openEmbedded(config, onClose));
   const db = new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -1,6 +1,9 @@
 import pg from 'pg';
 import { OperatorError } from '../errors.js';
 
+// Any number that nothing else locks.
+const SITE_LOCK = 4_000_024;
+
 const { INT8, NUMERIC } = pg.types.builtins;
 
 // Times and counts are bigints that fit a double. The embedded database is set to read them the same way.
@@ -35,15 +38,33 @@ async function checkErasure(pool) {
   }
 }
 
-export async function openPostgresPool(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 10_000 });
+/**
+ * Servers that do not share Redis would each keep caches that the other cannot clear, so a block made on one would not
+ * hold on the other. Such a server takes the database for itself. Returns the function that lets it go.
+ */
+async function claimDatabase(pool, shared) {
+  const client = await pool.connect();
+  try {
+    // The lock of a server that was killed lasts until PostgreSQL notices.
+    await client.query(`set lock_timeout = '3s'; select pg_advisory_lock${shared ? '_shared' : ''}(${SITE_LOCK})`);
+  } catch (error) {
+    client.release(true);
+    if (error.code !== '55P03') throw error;
+    throw new OperatorError('Another server is using DATABASE_URL. Stop it, or give every server the same REDIS_URL.');
+  }
+  return () => client.release(true);
+}
+
+export async function openPostgresPool({ DATABASE_URL: connectionString, REDIS_URL }, log, onClose) {
+  const pool = new pg.Pool({ connectionString, types, max: 11, connectionTimeoutMillis: 10_000 });
   // A connection that dies, idle or lent out, reports it as an event. Unheard, that would end the process.
   pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
   pool.on('connect', (client) => client.on('error', (err) => log.debug({ err }, 'a database connection failed')));
+  onClose(() => pool.end());
   try {
     await checkErasure(pool);
+    onClose(await claimDatabase(pool, Boolean(REDIS_URL)));
   } catch (error) {
-    await pool.end();
     if (error instanceof OperatorError) throw error;
     throw new OperatorError(`The database at DATABASE_URL cannot be reached: ${error.message || error.code}`);
   }

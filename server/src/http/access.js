@@ -1,5 +1,6 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
 import { SECOND } from '@hereabouts/core/time';
+import ipaddr from 'ipaddr.js';
 import { Refusal, rateLimited, suspended, unauthorized } from '../errors.js';
 
 const READS = { name: 'reads', burst: 600, interval: SECOND / 10 };
@@ -8,6 +9,12 @@ const WRITES = { name: 'writes', burst: 120, interval: SECOND / 2 };
 const GUESTS = { name: 'guests', burst: 900, interval: SECOND / 20 };
 
 const digest = (text) => createHash('sha256').update(text).digest();
+
+/** One IPv6 subscriber has a whole /64 of addresses, which must count as one. */
+function networkOf(ip) {
+  const address = ipaddr.isValid(ip) && ipaddr.process(ip);
+  return address?.parts?.slice(0, 4).join(':') ?? String(address || ip);
+}
 
 export function bearerToken({ headers }) {
   // A browser cannot set a header on a socket, so it offers the subprotocols `bearer` and the token.
@@ -31,7 +38,7 @@ export function guardFor({ sessions, limiter, secrets }, { method, access, limit
     if (wait) throw rateLimited(wait);
   }
 
-  if (access === 'public') return (request) => spend(request.ip);
+  if (access === 'public') return (request) => spend(networkOf(request.ip));
 
   if (access === 'staff') {
     return async (request) => {

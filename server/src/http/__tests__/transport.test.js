@@ -157,3 +157,16 @@ test('plain HTTP is refused at the start anywhere but on loopback', () => {
   assert.throws(() => readConfig({ PUBLIC_URL }), /Plain HTTP is for loopback only/);
   assert.throws(() => readConfig({ PUBLIC_URL: 'http://town.example', TRUST_PROXY: 'loopback' }), /must be HTTPS/);
 });
+
+test('the addresses of one IPv6 subscriber share a limit', async (t) => {
+  const server = await serverFor(t, { PUBLIC_URL, TRUST_PROXY: 'loopback' });
+  const take = t.mock.method(server.site.limiter, 'take');
+  for (const address of ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', '2001:db8:0:2::1']) {
+    await plainFetch(`${server.url}/site`, { headers: { 'x-forwarded-for': address } });
+  }
+  const keys = take.mock.calls.map((call) => call.arguments[0]).filter((key) => key.startsWith('guests:'));
+  assert.deepEqual(
+    keys.map((key) => keys.indexOf(key)),
+    [0, 0, 2],
+  );
+});

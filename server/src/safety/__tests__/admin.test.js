@@ -7,7 +7,8 @@ import { startTestServer } from '../../../testing/server.js';
 const server = await startTestServer();
 after(() => server.close());
 
-const settings = { PORT: new URL(server.url).port, DATA_DIR: server.config.DATA_DIR };
+const { PORT, DATA_DIR, DATABASE_URL } = server.config;
+const settings = { PORT, DATA_DIR, DATABASE_URL };
 const admin = (...words) => runProgram('admin', settings, ...words);
 
 function assertFails({ code, output }, message) {
@@ -48,6 +49,17 @@ test('a mistake, another secret or a stopped server is named', async () => {
     await runProgram('admin', { ...settings, STAFF_SECRET: 'x'.repeat(32) }, 'reports'),
     /another staff secret/,
   );
+  assertFails(
+    await runProgram('admin', { DATA_DIR: `${settings.DATA_DIR}/elsewhere` }, 'reports'),
+    /There is no site in/,
+  );
+  assertFails(await runProgram('admin', { ...settings, PORT: '0' }, 'reports'), /Another server is using/);
+});
+
+test('a command works while the server is stopped too', async () => {
+  const person = await server.signUp('asleep');
   await server.stop();
-  assertFails(await admin('reports'), /No server is running at http:\/\/127\.0\.0\.1:\d+/);
+  assert.match((await admin('suspend', 'asleep')).output, /@asleep is suspended/);
+  await server.start();
+  assert.equal((await person.get('/me')).body.status, 'suspended');
 });
