@@ -28,7 +28,13 @@ function nodeTests(folders, env) {
       .filter((file) => file.endsWith('.test.js'))
       .map((file) => path.join(folder, file)),
   );
-  const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${CORES}`, '--test-timeout=600000'];
+  const flags = [
+    '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${CORES}`,
+    '--test-timeout=600000',
+  ];
   return succeeds([process.execPath, [...flags, ...files]], env);
 }
 
