@@ -1,6 +1,6 @@
 import { metresBetween } from '@hereabouts/core/distance';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CATEGORY_LOOKS } from '../../constants/categories';
 import { makeStyles } from '../../hooks/useTheme';
 import { usePosition } from '../../stores/position';
@@ -22,13 +22,11 @@ function PlaceCard({ place, rank, onPress, style, ...rest }) {
     distance && `${distance} away`,
     rating && `rated ${rating}`,
   ];
+  // A browser names the button from its visible words, which is what voice control listens for.
+  const label = Platform.OS === 'web' ? undefined : spoken.filter(Boolean).join(', ');
 
   return (
-    <Card
-      {...(onPress && { label: spoken.filter(Boolean).join(', '), onPress: () => onPress(place) })}
-      style={[styles.card, style]}
-      {...rest}
-    >
+    <Card {...(onPress && { label, onPress: () => onPress(place) })} style={[styles.card, style]} {...rest}>
       <CategoryDisc place={place} rank={rank} />
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={1} style={styles.name}>

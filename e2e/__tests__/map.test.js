@@ -1,0 +1,87 @@
+import sharp from 'sharp';
+import { LANDMARKS, importTestTown, northOf } from '../../server/testing/test-town.js';
+import { expect, openTab, test } from '../support/fixtures.js';
+
+test.use({ ownServer: true });
+
+const EMPTY = 'Nothing trending here yet';
+const shown = (locator) => locator.filter({ visible: true }).first();
+const words = (page, text) => shown(page.getByText(text));
+const checkInButton = (page) => page.getByTestId('Check-in').getByRole('button', { name: 'Check in', exact: true });
+const checkInAt = (person, { id, lat, lon }) => person.post('/checkins', { placeId: id, lat, lon });
+
+async function openCheckIn(server, openApp, at) {
+  const { cafe } = await importTestTown(server.site);
+  const visitor = await openApp({ at, path: `/places/${cafe.id}` });
+  await visitor.page.getByRole('button', { name: 'Check in', exact: true }).click();
+  return { ...visitor, cafe };
+}
+
+test('acceptance check 2: check-in too far', async ({ server, openApp }) => {
+  const { page, get } = await openCheckIn(server, openApp, northOf(LANDMARKS.cafe, 400));
+  await expect(words(page.getByTestId('Check-in'), /\b40[01]\sm/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(checkInButton(page)).toHaveCount(0);
+  expect((await get('/me')).body.points).toBe(0);
+});
+
+test('acceptance check 3: check-in succeeds', async ({ server, openApp }) => {
+  const { page, get, cafe } = await openCheckIn(server, openApp, northOf(LANDMARKS.cafe, 50));
+  await checkInButton(page).click();
+  await expect(words(page, '+10 points')).toBeVisible();
+  expect((await get('/me')).body.points).toBe(10);
+  expect((await get(`/places/${cafe.id}`)).body.checkins24h).toBe(1);
+});
+
+test('a fix that is 3,000 m rough asks for precise location, and offers no check-in', async ({ server, openApp }) => {
+  const { page } = await openCheckIn(server, openApp, { ...northOf(LANDMARKS.cafe, 50), accuracy: 3000 });
+  await expect(shown(page.getByTestId('Check-in').getByRole('button', { name: 'Use precise location' }))).toBeVisible();
+  await expect(checkInButton(page)).toHaveCount(0);
+});
+
+test("another person's check-in changes the map with no reload", async ({ server, openApp }) => {
+  const { cafe } = await importTestTown(server.site);
+  const { page } = await openApp({ at: cafe });
+  await expect(words(page, EMPTY)).toBeVisible();
+  await checkInAt(await server.signUp('passer_by', cafe), cafe);
+  await expect(page.getByRole('button', { name: /^Marker: Corner Café.*score 4/ })).toBeVisible();
+  await expect(page.getByText(EMPTY)).toHaveCount(0);
+});
+
+/** The mean brightness, from 0 to 255, of a strip across the upper half of the map that is in front. */
+async function mapBrightness(page) {
+  const { x, y, width, height } = await page
+    .locator('canvas.maplibregl-canvas')
+    .filter({ visible: true })
+    .last()
+    .boundingBox();
+  const strip = await page.screenshot({ clip: { x: x + 20, y: y + height * 0.3, width: width - 40, height: 30 } });
+  const pixels = await sharp(strip).greyscale().raw().toBuffer();
+  return pixels.reduce((sum, value) => sum + value, 0) / pixels.length;
+}
+
+test('acceptance check 9: theme', async ({ server, openApp }) => {
+  const { cafe } = await importTestTown(server.site);
+  const { page, ...visitor } = await openApp({ at: cafe, colorScheme: 'light' });
+  await checkInAt(visitor, cafe);
+  const marker = page.getByRole('button', { name: /^Marker: Corner Café/ });
+  await expect(marker).toBeVisible();
+  await expect.poll(() => mapBrightness(page)).toBeGreaterThan(170);
+
+  // Explore stays mounted on its tab while the theme changes.
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await words(page.getByRole('radiogroup', { name: 'Theme' }), 'Dark').click();
+  await page.goBack();
+  await openTab(page, 'Explore');
+  await expect.poll(() => mapBrightness(page)).toBeLessThan(80);
+  await expect(marker).toBeVisible();
+
+  await page.getByRole('button', { name: 'Full map' }).click();
+  await expect(page.getByTestId('Map View').getByRole('button', { name: /^Marker: Corner Café/ })).toBeVisible();
+  await expect.poll(() => mapBrightness(page)).toBeLessThan(80);
+
+  await page.goto(`${server.url}/app/profile`);
+  await page.locator('canvas.maplibregl-canvas').scrollIntoViewIfNeeded();
+  await expect.poll(() => mapBrightness(page)).toBeLessThan(80);
+});
