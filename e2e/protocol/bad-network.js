@@ -24,6 +24,7 @@ export function createBadNetwork(url, { token, onFrame }) {
   const links = new Set();
   const inFlight = new Set();
   let lastSend = null;
+  let straggler = null;
 
   function track(work) {
     network.activity++;
@@ -90,7 +91,9 @@ export function createBadNetwork(url, { token, onFrame }) {
     await new Promise(gates.requests.pass);
     if (network.isOffline) throw unreachable();
     const { ok, body } = await track(request(route, parts));
-    await new Promise(gates.replies.pass);
+    const gate = straggler ?? gates.replies;
+    straggler = null;
+    await new Promise(gate.pass);
     if (network.isOffline) throw unreachable();
     if (!ok) throw Object.assign(new Error(body.message), body);
     return route.reply.parse(body);
@@ -104,6 +107,16 @@ export function createBadNetwork(url, { token, onFrame }) {
     isOffline: false,
     /** Counts traffic, so that a test can tell when there is no more. */
     activity: 0,
+    mend() {
+      network.isOffline = false;
+      Object.values(gates).forEach((gate) => gate.release());
+    },
+    /** Lets every later reply overtake the next one, until the result is called. */
+    holdNextReply() {
+      straggler = createGate();
+      straggler.hold();
+      return straggler.release;
+    },
     drop: () => links.forEach(({ ws }) => ws.terminate()),
     /** Open sockets pass nothing more, and neither end is told. */
     silence: () => links.forEach((link) => (link.isSilent = true)),

@@ -67,10 +67,7 @@ async function quiet(users) {
 
 /** The faults end, but nothing is reconnected or refetched for the clients: they must notice for themselves. */
 async function recover(users) {
-  for (const { network } of users) {
-    network.isOffline = false;
-    Object.values(network.gates).forEach((gate) => gate.release());
-  }
+  for (const { network } of users) network.mend();
   await quiet(users);
   const isBusy = ({ phone }) => phone.unsent().some(({ failure }) => !failure);
   for (let waited = 0; waited < MINUTE || users.some(isBusy); waited += 5 * SECOND) {
@@ -93,7 +90,7 @@ async function play(events) {
   try {
     await quiet(users);
     for (const { name, who, n } of events) {
-      await EVENTS[name]({ server, user: users[who], users, story, spot, n });
+      await EVENTS[name]({ server, user: users[who], users, story, spot, n, quiet: () => quiet(users) });
       await quiet(users);
     }
     await recover(users);

@@ -7,6 +7,16 @@ export const CLOCK_ERRORS = [0, 25 * HOUR, -25 * HOUR];
 
 const pick = (list, n) => list[n % list.length];
 
+function nextText({ sent }) {
+  sent.push(`t${sent.length}`);
+  return sent.at(-1);
+}
+
+function reconnect({ room: { link } }) {
+  link.stop();
+  link.start();
+}
+
 export async function wait(server, users, ms) {
   server.clock.set(server.clock.now() + ms);
   for (const { clock } of users) await clock.advance(ms);
@@ -14,11 +24,7 @@ export async function wait(server, users, ms) {
 
 /** What can happen to a room. Each is given the `user` to whom it happens, and a random number `n`. */
 export const EVENTS = {
-  send({ user, story, spot }) {
-    const text = `t${story.sent.length}`;
-    story.sent.push(text);
-    user.phone.client.send(spot.cell, { text });
-  },
+  send: ({ user, story, spot }) => user.phone.client.send(spot.cell, { text: nextText(story) }),
   delete({ user, n }) {
     const own = user.shown().filter(({ senderId }) => senderId === user.person.id);
     if (own.length === 0) return;
@@ -32,8 +38,36 @@ export const EVENTS = {
   /** The classic race: a new socket is live while the reply to its refetch is still on its way. */
   reconnectSlowly({ user }) {
     user.network.gates.replies.hold();
+    reconnect(user);
+  },
+  /**
+   * A reply from before a reconnect arrives after the new socket's own, having missed a deletion in between. The next
+   * reconnect would cover its traces, so it is judged here and not at the end.
+   */
+  async straggle({ server, user, story, spot, n, quiet }) {
+    const { chat, users } = server.site;
+    user.network.mend();
+    await quiet();
+    const author = await server.signUp(`a${spot.cell}${story.sent.length}`, spot);
+    const say = async () => chat.send(await users.get(author.id), spot.cell, { text: nextText(story) });
+    const said = [await say(), await say(), await say()];
+    // A fresh start loads two messages, which leaves the first of these on an earlier page.
+    user.start();
+    await quiet();
+    const isPage = n % 2 === 0;
+    const arrive = user.network.holdNextReply();
+    if (isPage) user.room.history.loadOlder();
+    else reconnect(user);
+    await quiet();
+
     user.room.link.stop();
+    await chat.deleteOwn(author.id, said.at(isPage ? 0 : -1).id);
     user.room.link.start();
+    await quiet();
+    const shown = user.shown();
+    arrive();
+    await quiet();
+    assert.deepEqual(user.shown(), shown, 'A reply from before a reconnect was applied');
   },
   silence: ({ user }) => user.network.silence(),
   toggleOffline({ user: { network } }) {
