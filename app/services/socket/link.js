@@ -76,12 +76,14 @@ export function createLink({ open, token, clock, onOpen, onFrame, onDown, random
       if (current === attempt) reconnectLater();
       return;
     }
-    attempt.socket.onopen = ifCurrent(() => {
+    attempt.socket.onopen = () => {
+      // Android ignores a close that comes during the handshake, and the socket would stay open for good.
+      if (current !== attempt) return attempt.socket.close();
       attempt.isOpen = true;
       deadline.stop();
       ping();
       onOpen();
-    });
+    };
     attempt.socket.onmessage = ifCurrent(({ data }) => receive(data));
     // A socket cannot tell a 401 from a dead network, so every other failed handshake is blamed on the token. If the
     // session has ended, the refresh is refused, and that signs the user out.

@@ -35,6 +35,15 @@ test('the wait between attempts doubles up to a ceiling, and half of it is rando
   expect(await failAttempts(await startLink({ random: () => 0 }), 3)).toEqual([250, 500, 1000]);
 });
 
+test('a socket that opens after it was given up, as on Android, is closed again', async () => {
+  const { link, sockets, onOpen } = await startLink();
+  link.stop();
+  sockets[0].closed = false;
+  sockets[0].accept();
+  expect(sockets[0].closed).toBe(true);
+  expect(onOpen).not.toHaveBeenCalled();
+});
+
 test('an answer from the server ends the backoff, and a bare handshake does not', async () => {
   const setup = await startLink();
   await failAttempts(setup, 3);
