@@ -1,8 +1,10 @@
+import { Image } from 'expo-image';
 import { restoreDrafts } from '../stores/chatDrafts';
 import { toast } from '../stores/dialogs';
 import { call } from './api';
 import { createChatClient } from './chat/client';
 import { whileInForeground } from './foreground';
+import { live } from './live';
 import { discardMedia, sendMedia, sweepStrandedMedia } from './media';
 import { onSignOut } from './storage';
 import { clock, linkTo, newId, onSurroundingsChange, storage, where } from './surroundings';
@@ -18,7 +20,8 @@ export function chatClient() {
     newId,
     storage,
     connect: (cell, handlers) => linkTo(`/ws?chat=${cell}`, handlers),
-    photos: { upload: sendMedia, discard: discardMedia },
+    photos: { upload: sendMedia, discard: discardMedia, clearCache: Image.clearMemoryCache },
+    tell: live.send,
     onFailed({ payload, failure }) {
       // An open room says so under the message itself.
       if (!client.isShowing(payload.roomId)) toast(`A message was not sent. ${failure.message} It is kept in Chats.`);
@@ -29,16 +32,18 @@ export function chatClient() {
 
 /** Erases what expired while the app was closed and sends what was left waiting, whichever screen opens first. */
 export function runChat() {
-  const { setActive, nudge } = chatClient();
+  const { setActive, nudge, followSavedRooms, forgetMessage } = chatClient();
   restoreDrafts();
   sweepStrandedMedia();
   return whileInForeground(() => {
     setActive(true);
-    const unsubscribe = onSurroundingsChange(nudge);
-    return () => {
-      unsubscribe();
-      setActive(false);
-    };
+    const stops = [
+      onSurroundingsChange(nudge),
+      live.on('open', followSavedRooms),
+      live.on('removed', ({ id }) => forgetMessage(id)),
+      () => setActive(false),
+    ];
+    return () => stops.forEach((stop) => stop());
   });
 }
 

@@ -30,6 +30,8 @@ const link = linkTo('/ws', {
 
 /** The app's one socket for everything that is not a chat room. */
 export const live = {
+  send: link.send,
+
   /**
    * Follows places and rooms within 3 km of a cell until the result is called. The latest watch is the one in force;
    * with none, the user's own surroundings are followed.
@@ -45,7 +47,7 @@ export const live = {
   },
 
   /**
-   * Hears `trend`, `room`, `account` or `notification` frames until the result is called. `open` comes with every
+   * Hears `trend`, `room`, `removed`, `account` or `notification` frames until the result is called. `open` comes with every
    * connection: frames may have been missed before it, so refetch.
    */
   on(type, run) {

@@ -8,7 +8,7 @@ let sends = 0;
  * restart the app.
  */
 export function startChatPhone({ clock, open, call, cell, token = async () => 'token', disk = new Map(), ...options }) {
-  const phone = { clock, disk, cell, failed: [], discardedPhotos: [] };
+  const phone = { clock, disk, cell, failed: [], discardedPhotos: [], cacheClearings: 0, told: [] };
   phone.client = createChatClient({
     clock,
     call,
@@ -19,7 +19,12 @@ export function startChatPhone({ clock, open, call, cell, token = async () => 't
       write: (value) => disk.set(name, JSON.stringify(value)),
     }),
     where: { cell: () => phone.cell, report: async () => {} },
-    photos: { upload: options.upload, discard: (photo) => phone.discardedPhotos.push(photo) },
+    photos: {
+      upload: options.upload,
+      discard: (photo) => phone.discardedPhotos.push(photo),
+      clearCache: () => phone.cacheClearings++,
+    },
+    tell: (frame) => phone.told.push(frame),
     newId: () => `a${++sends}`,
     onFailed: (entry) => phone.failed.push(entry),
     ...options,

@@ -31,6 +31,10 @@ export const SEND_QUEUE_FOR = 5 * MINUTE;
 export const SEND_BURST = 5;
 export const SENDS_PER_SECOND = 1;
 
+/** A device keeps the end of a few rooms for reading offline. */
+export const KEPT_ROOMS = 9;
+export const KEPT_MESSAGES = 50;
+
 export const CITY_RADIUS_M = 15_000;
 export const CITY_MOVE_INTERVAL = 30 * DAY;
 

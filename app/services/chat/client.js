@@ -1,19 +1,22 @@
+import { canReachRoom } from '@hereabouts/core/cells';
 import { messageExpiry } from '@hereabouts/core/expiry';
 import { createQueue } from '../delivery/queue.js';
 import { createAlarm } from '../delivery/timing.js';
 import { createRoom } from './room.js';
 import { createSavedRooms } from './savedRooms.js';
+import { findMessage } from './timeline.js';
 
 /**
  * Everything that one signed-in person's chat does outside the screens: open rooms, their saved copies and the outbox.
  * A room's socket is open while a screen shows it or a message waits for it.
  *
  * @param storage  `(name)` gives `{read(), write(value)}`
- * @param photos   `{upload(photo, {signal, onProgress}), discard(photo)}`
+ * @param photos   `{upload(photo, {signal, onProgress}), discard(photo), clearCache()}`
+ * @param tell     `(frame)` sends on the app's general socket, if that is open
  */
-export function createChatClient({ storage, photos, where, newId, onFailed, ...world }) {
+export function createChatClient({ storage, photos, tell, where, newId, onFailed, ...world }) {
   const { clock, random } = world;
-  const savedRooms = createSavedRooms({ saved: storage('chat.rooms'), clock });
+  const savedRooms = createSavedRooms({ saved: storage('chat.rooms'), clock, onErased: forgetPhotos });
   const outbox = createQueue({ saved: storage('chat.outbox'), clock, where, newId, deliver, onFailed, random });
   const unsentAlarm = createAlarm(clock, forgetOldUnsent);
   const rooms = new Map();
@@ -57,6 +60,24 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
     for (const { id } of unsent()) if (messages.some(({ clientId }) => clientId === id)) discard(id);
   }
 
+  /** The image cache cannot forget one photo alone. Those on screen stay drawn. */
+  function forgetPhotos(gone) {
+    if (gone.some(({ imageUrl }) => imageUrl)) photos.clearCache();
+  }
+
+  /** Asks to hear when a saved message goes. An open room hears that on its own socket. */
+  async function followSavedRooms() {
+    await savedRooms.ready;
+    const closed = savedRooms.list().filter(({ id }) => !rooms.has(id));
+    if (active && closed.length > 0) tell({ type: 'keep', rooms: closed });
+  }
+
+  /** Reading from afar makes nobody a member, and so brings no notifications. */
+  function joinRoomsInReach() {
+    const here = where.cell();
+    for (const cell of viewers.keys()) if (here && canReachRoom(here, cell)) rooms.get(cell).join();
+  }
+
   function openRoom(cell) {
     const room = createRoom({ ...world, cell, onOpen: outbox.flush });
     rooms.set(cell, room);
@@ -67,6 +88,7 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
       room.history.store.subscribe((history, before) => {
         if (history.source === 'none' || history.messages === before.messages) return;
         savedRooms.save(cell, history);
+        forgetPhotos(before.messages.filter(({ id, imageUrl }) => imageUrl && !findMessage(history.messages, id)));
         settleArrived(history.messages);
       });
       if (active) room.link.start();
@@ -81,6 +103,7 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
       if (wanted.has(cell)) continue;
       rooms.delete(cell);
       room.close();
+      followSavedRooms();
     }
   }
 
@@ -92,20 +115,21 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
   return {
     outbox,
     discard,
+    followSavedRooms,
+    forgetMessage: (id) => savedRooms.erase((message) => message.id === id),
     /** The photo is uploaded afresh, since the server purges an upload that no message has claimed. */
     retry: (id) => outbox.retry(id, { imageUrl: undefined }),
     /** Opens a room for a screen. Call `leave` once, when the screen goes. */
     enter(cell) {
       viewers.set(cell, (viewers.get(cell) ?? 0) + 1);
       openWantedRooms();
-      const room = rooms.get(cell);
-      room.join();
+      joinRoomsInReach();
       function leave() {
         if (viewers.get(cell) > 1) viewers.set(cell, viewers.get(cell) - 1);
         else viewers.delete(cell);
         openWantedRooms();
       }
-      return { room, leave };
+      return { room: rooms.get(cell), leave };
     },
     isShowing: (cell) => viewers.has(cell),
     /** `content` is any of `text`, `photo`, `replyToId` and `placeId`. */
@@ -118,11 +142,12 @@ export function createChatClient({ storage, photos, where, newId, onFailed, ...w
     /** The network or the user's cell changed. */
     nudge() {
       rooms.forEach(({ link }) => link.nudge());
+      joinRoomsInReach();
       outbox.flush();
     },
     forgetSender(senderId) {
       rooms.forEach(({ history }) => history.forgetSender(senderId));
-      savedRooms.forgetSender(senderId);
+      savedRooms.erase((message) => message.senderId === senderId);
     },
     stop() {
       [outbox, savedRooms, unsentAlarm].forEach((part) => part.stop());

@@ -93,6 +93,7 @@ export function createRoom({ cell, connect, call, clock, pageSize, onOpen, rando
     link,
     /** Counts the user as a member. A room that is only open to empty the outbox does not join. */
     join() {
+      if (joined) return;
       joined = true;
       link.send({ type: 'join' });
     },

@@ -1,17 +1,16 @@
 import { hasExpired } from '@hereabouts/core/expiry';
+import { KEPT_MESSAGES, KEPT_ROOMS } from '@hereabouts/core/limits';
 import { SECOND } from '@hereabouts/core/time';
 import { createAlarm, createTimer } from '../delivery/timing.js';
 import { findMessage, without } from './timeline.js';
 
-// All rooms share one record, so that no copy can be orphaned. These bounds keep it under Android's 2 MB a record.
-const MOST_ROOMS = 9;
-const MOST_MESSAGES = 50;
+// All rooms share one record, so that no copy can be orphaned. This keeps it under Android's 2 MB a record.
 const MOST_TEXT = 40_000;
 
 function newestPart({ messages, floor }) {
   let start = messages.length;
   let text = 0;
-  while (start > Math.max(0, messages.length - MOST_MESSAGES)) {
+  while (start > Math.max(0, messages.length - KEPT_MESSAGES)) {
     text += messages[start - 1].text?.length ?? 0;
     if (text > MOST_TEXT) break;
     start--;
@@ -22,8 +21,9 @@ function newestPart({ messages, floor }) {
 /**
  * The end of each recently opened room, kept on the device for reading offline. A message is erased from it when it
  * expires, whether or not its room is open, and at the next start if the app was closed at the time.
+ * `onErased(messages)` hears of those that go while their room may be closed.
  */
-export function createSavedRooms({ saved, clock }) {
+export function createSavedRooms({ saved, clock, onErased }) {
   const alarm = createAlarm(clock, eraseExpired);
   const writeSoon = createTimer(clock);
   // Least recently used first.
@@ -37,16 +37,18 @@ export function createSavedRooms({ saved, clock }) {
 
   function keep(next, { erasing }) {
     if (stopped) return;
-    rooms = next.filter(({ messages }) => messages.length > 0).slice(-MOST_ROOMS);
+    rooms = next.filter(({ messages }) => messages.length > 0).slice(-KEPT_ROOMS);
     alarm.set(rooms.flatMap(({ messages }) => messages.map(({ expiresAt }) => expiresAt)));
     if (erasing) write();
     else if (!writeSoon.isRunning()) writeSoon.start(SECOND, write);
   }
 
   function erase(isGone) {
+    const gone = rooms.flatMap(({ messages }) => messages.filter(isGone));
+    onErased(gone);
     keep(
       rooms.map((room) => ({ ...room, messages: without(room.messages, isGone) })),
-      { erasing: true },
+      { erasing: gone.length > 0 },
     );
   }
 
@@ -68,7 +70,8 @@ export function createSavedRooms({ saved, clock }) {
       const erasing = find(cell)?.messages.some(({ id }) => !findMessage(history.messages, id));
       keep([...rooms.filter((room) => room.cell !== cell), { cell, ...newestPart(history) }], { erasing });
     },
-    forgetSender: (senderId) => erase((message) => message.senderId === senderId),
+    erase,
+    list: () => rooms.map(({ cell, messages }) => ({ id: cell, messageIds: messages.map(({ id }) => id) })),
     stop() {
       stopped = true;
       alarm.stop();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MESSAGE_LENGTH } from '../limits.js';
+import { KEPT_MESSAGES, KEPT_ROOMS, MESSAGE_LENGTH } from '../limits.js';
 import { UserStatus } from './accounts.js';
 import { Message, RoomActivity } from './chat.js';
 import { Cell, ClientId, Count, Id, MediaUrl, Time, typedText } from './common.js';
@@ -19,6 +19,8 @@ export const ClientFrame = z.discriminatedUnion('type', [
   }).refine(({ text, imageUrl, placeId }) => text || imageUrl || placeId, 'A message needs text, an image or a place.'),
   frame('delete', { id: Id }),
   frame('watch', { cell: Cell }),
+  // What the device holds of closed rooms, in place of the last `keep`. Each gets a `removed` once it has gone.
+  frame('keep', { rooms: z.array(z.object({ id: Cell, messageIds: z.array(Id).max(KEPT_MESSAGES) })).max(KEPT_ROOMS) }),
   // Browsers cannot see protocol pings, so the app's heartbeat is a frame. The answer also corrects its clock.
   frame('ping'),
 ]);

@@ -3,6 +3,7 @@ import { ClientId } from '@hereabouts/core/wire/common';
 import { ClientFrame } from '@hereabouts/core/wire/frames';
 import { Refusal, invalid, rateLimited, unauthorized } from '../errors.js';
 import { toRefusal } from '../http/failures.js';
+import { feedCopies } from './copy-feed.js';
 
 // Each of these costs a commit, and a user may hold many sockets.
 const JOINS_AND_DELETES = { burst: 300, interval: SECOND / 2 };
@@ -26,7 +27,10 @@ function check(given) {
  * Gives `handle(link, text, earlier)`, which answers one frame from a client and never rejects. `earlier` is a promise
  * of the answers to the link's sends so far, and it resolves with `{answered}`, the same for the next frame.
  */
-export function createRequests({ chat, clock, limiter, log, users }, hub) {
+export function createRequests(site, hub) {
+  const { chat, clock, limiter, log, users } = site;
+  const keep = feedCopies(site, hub);
+
   async function userInRoom(link) {
     if (!link.cell) throw invalid('Open the socket with ?chat=<cell> to do that.');
     const user = await users.get(link.person.id);
@@ -45,6 +49,7 @@ export function createRequests({ chat, clock, limiter, log, users }, hub) {
       await chat.join(await userInRoom(link), link.cell);
     },
     watch: (link, { cell }) => link.isOpen && hub.watchers.watch(link, cell),
+    keep: (link, frame) => spend(link).then(() => keep(link, frame)),
     ping: (link) => link.send({ type: 'pong', serverTime: clock.now() }),
     async delete(link, { id }) {
       await spend(link);

@@ -84,6 +84,34 @@ test('a saved message that was deleted in the meantime goes when the room is ope
   expect(phone.diskText()).not.toContain('secret42');
 });
 
+test('closed rooms are followed, also after a restart, and lose a message and its cached photo at once', async () => {
+  const { server, clock, phone, message, leave, startApp } = await savedRoom();
+  const photo = server.say('kept', { imageUrl: '/media/a.jpg' });
+  leave();
+  await clock.advance(SECOND);
+  const keep = { type: 'keep', rooms: [{ id: ROOM, messageIds: [message.id, photo.id] }] };
+  expect(phone.told).toEqual([keep]);
+
+  phone.client.stop();
+  const reopened = startApp({ disk: phone.disk });
+  await reopened.client.followSavedRooms();
+  expect(reopened.told).toEqual([keep]);
+  reopened.client.forgetMessage(message.id);
+  expect([/secret42/, /kept/].map((words) => words.test(phone.diskText()))).toEqual([false, true]);
+  expect(reopened.cacheClearings).toBe(0);
+  reopened.client.forgetMessage(photo.id);
+  expect(reopened.cacheClearings).toBe(1);
+});
+
+test('a photo that leaves an open room leaves the image cache', async () => {
+  const { server, phone, message } = await savedRoom();
+  const photo = server.say(null, { imageUrl: '/media/a.jpg' });
+  server.remove(message.id);
+  expect(phone.cacheClearings).toBe(0);
+  server.remove(photo.id);
+  expect(phone.cacheClearings).toBe(1);
+});
+
 test('blocking someone erases their messages from open and saved rooms', async () => {
   const { server, phone, leave } = await savedRoom();
   leave();

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@hereabouts/core/time';
+import { ROOM } from '../../../testing/fakeChatServer.js';
 import { settle } from '../../../testing/fakeClock.js';
 import { unreachable } from '../../delivery/failure.js';
 import { quotedMessage } from '../history.js';
@@ -27,6 +28,16 @@ test('opening a room joins it and loads one page, in one request', async () => {
   expect(server.requests).toHaveLength(1);
   expect(server.sockets[0].sent).toContainEqual({ type: 'join' });
   expect(room.status.getState().connection).toBe('live');
+});
+
+test('a reader from afar joins only on walking into reach', async () => {
+  const { server, phone } = await roomWith(1, { cell: 'u33dc0' });
+  const joins = () => server.sockets[0].sent.filter(({ type }) => type === 'join').length;
+  expect(joins()).toBe(0);
+  phone.cell = ROOM;
+  phone.client.nudge();
+  phone.client.nudge();
+  expect(joins()).toBe(1);
 });
 
 test('while a client reconnects, m1 is deleted and m2 is sent: it shows m2 once, and no m1', async () => {

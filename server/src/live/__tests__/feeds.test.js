@@ -147,6 +147,33 @@ describe('removals', () => {
   });
 });
 
+test('a device hears when a message that it keeps has gone, for whatever reason, and of no other', async () => {
+  const spot = freshSpot();
+  const [ann, bob, cat] = await several(3, spot);
+  const reader = await chatter(server, spot, '');
+  const said = [];
+  for (const person of [ann, ann, ann, bob, cat, ann]) said.push((await person.say('words')).id);
+  const [earlier, deleted, hidden, fromBob, fromCat, stays] = said;
+  const unkept = [(await ann.say('later')).id, (await bob.say('later')).id];
+  const { chat, content } = server.site;
+  await chat.deleteOwn(ann.id, earlier);
+  reader.send({ type: 'keep', rooms: [{ id: spot.cell, messageIds: said }] });
+  await reader.settle();
+
+  for (const id of [deleted, unkept[0]]) await chat.deleteOwn(ann.id, id);
+  await content.message.setHidden(hidden, true);
+  await bob.post('/blocks', { userId: reader.id });
+  await cat.delete('/me');
+  reader.send({ type: 'keep', rooms: [] });
+  await reader.settle();
+  await chat.deleteOwn(ann.id, stays);
+  await reader.settle();
+  assert.deepEqual(
+    reader.ofType('removed').map(({ id }) => id),
+    [earlier, deleted, hidden, fromBob, fromCat],
+  );
+});
+
 describe('blocks', () => {
   test('each side’s messages leave the other’s open sockets, and come back with an unblock', async () => {
     const [ann, bob, cat] = await several(3, freshSpot());
