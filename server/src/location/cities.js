@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { cellCentre } from '@hereabouts/core/cells';
 import { CITY_RADIUS_M } from '@hereabouts/core/limits';
 import timeZoneAt from '@photostructure/tz-lookup';
+import { iso1A2Code } from '@rapideditor/country-coder';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { LRUCache } from 'lru-cache';
@@ -32,13 +33,20 @@ function loadTowns() {
   };
 }
 
+const countryAt = (lon, lat) => iso1A2Code([lon, lat], { level: 'territory' });
+
 let towns;
 
 function findCity(cell) {
   const { index, lons, lats, ids, populations, names, countries } = (towns ??= loadTowns());
   const centre = cellCentre(cell);
-  const [nearest] = around(index, centre.lon, centre.lat, 1);
-  const city = around(index, centre.lon, centre.lat, Infinity, CITY_RADIUS_M / 1000)
+  const inReach = around(index, centre.lon, centre.lat, Infinity, CITY_RADIUS_M / 1000);
+  // A town is one point, and from Juárez's cathedral the nearest is El Paso's. Only the border itself tells them apart.
+  const country = countryAt(centre.lon, centre.lat);
+  const nearest =
+    inReach.find((town) => countryAt(lons[town], lats[town]) === country) ??
+    around(index, centre.lon, centre.lat, 1)[0];
+  const city = inReach
     .filter((town) => countries[town] === countries[nearest])
     .reduce((largest, town) => (populations[town] > populations[largest] ? town : largest), nearest);
   const [lat, lon] = [lats[city], lons[city]];
@@ -49,6 +57,7 @@ const found = new LRUCache({ max: 10_000, memoMethod: findCity });
 
 /**
  * The most populous city within 15 km of the cell that is in the nearest town's country, or else that town.
- * So a suburb belongs to its city, but El Paso does not belong to Ciudad Juárez.
+ * A town on the cell's side of a border counts as nearer than any across it. So a suburb belongs to its city, but
+ * El Paso does not belong to Ciudad Juárez.
  */
 export const cityAt = (cell) => found.memo(cell);

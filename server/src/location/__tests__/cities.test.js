@@ -7,6 +7,8 @@ import { cityAt } from '../cities.js';
 for (const [where, lat, lon, name, timeZone] of [
   ['downtown El Paso', 31.7587, -106.4869, 'El Paso', 'America/Denver'],
   ['Juárez, across the river', 31.72, -106.44, 'Juárez', 'America/Ciudad_Juarez'],
+  ['downtown Juárez, nearer to the middle of El Paso', 31.744, -106.486, 'Juárez', 'America/Ciudad_Juarez'],
+  ["Windsor's riverfront", 42.317, -83.039, 'Windsor', 'America/Toronto'],
   ['Windsor, facing Detroit', 42.305, -83.02, 'Windsor', 'America/Toronto'],
   ['Vila Nova de Gaia', 41.1239, -8.6118, 'Porto', 'Europe/Lisbon'],
   ['Neukölln', 52.4811, 13.4353, 'Berlin', 'Europe/Berlin'],
