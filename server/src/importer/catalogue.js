@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { CATEGORIES } from '@hereabouts/core/categories';
 import { cellAt } from '@hereabouts/core/cells';
 import { searchNames } from '../places/search-names.js';
+import { createMentions } from './mentions.js';
 import { pointFor } from './shapes.js';
 import { categoryOf, isClosed, isNeighbourhood, isSensitive, otherNames, tidyName } from './tags.js';
 
@@ -28,7 +29,11 @@ export function createCatalogue() {
   const places = new Map();
   const neighbourhoods = new Map();
   const unplaced = new Map();
+  const barred = new Map();
+  const mentions = createMentions();
   const skipped = { unnamed: 0, sensitive: 0, closed: 0, unplaced: 0, repeated: 0 };
+
+  const listFor = { unplaced, sensitive: barred, closed: barred };
 
   /** Gives the reason when it leaves the place out. */
   function addPlace(object, category, name) {
@@ -38,10 +43,7 @@ export function createCatalogue() {
     if (!name) return 'unnamed';
     if (isClosed(tags)) return 'closed';
     const row = locate(object, name);
-    if (!row) {
-      if (object.sourceId) unplaced.set(object.sourceId, { sourceId: object.sourceId });
-      return 'unplaced';
-    }
+    if (!row) return 'unplaced';
     const repeated = places.has(row.sourceId);
     // osmium exports a closed way twice, as a line and as an area, and Overpass may give a centre and then the shape.
     if (!repeated || outline.outer.length) {
@@ -53,10 +55,15 @@ export function createCatalogue() {
   return {
     wants: (tags) => Boolean(categoryOf(tags)) || isNeighbourhood(tags) || isSensitive(tags),
 
+    /** Takes any object, wanted or not. */
+    noteName: mentions.add,
+
     add(object) {
+      const { sourceId } = object;
       const name = tidyName(object.tags.name);
       const reason = addPlace(object, categoryOf(object.tags), name);
       if (reason) skipped[reason]++;
+      if (sourceId) listFor[reason]?.set(sourceId, { sourceId });
       const row = name && isNeighbourhood(object.tags) && locate(object, name);
       if (row) neighbourhoods.set(row.sourceId, { ...row, kind: object.tags.place });
     },
@@ -67,8 +74,9 @@ export function createCatalogue() {
       for (const { category } of places.values()) categories[category]++;
       return {
         places: inOrder(places),
-        neighbourhoods: inOrder(neighbourhoods),
+        neighbourhoods: inOrder(neighbourhoods).map((row) => ({ ...row, mentions: mentions.of(row) })),
         unplaced: inOrder(unplaced),
+        barred: inOrder(barred),
         categories,
         skipped,
       };

@@ -12,6 +12,7 @@ export async function readExtract(path, onProgress = () => {}) {
     isWanted: (tags) => drawing.wants(tags) || catalogue.wants(tags),
     onObject(object) {
       hasWanted = true;
+      catalogue.noteName(object);
       if (catalogue.wants(object.tags)) catalogue.add(object);
       if (drawing.wants(object.tags)) drawing.add(object);
     },

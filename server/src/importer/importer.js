@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { OperatorError } from '../errors.js';
 import { cannotImport } from './formats/faults.js';
-import { recordSources, retireMissing, saveNeighbourhoods, savePlaces } from './queries.js';
+import { recordSources, retireMissing, retirePlaces, saveNeighbourhoods, savePlaces } from './queries.js';
 
 const TOO_LARGE = 'it needs more memory than an import may take. Cut it into cities with `osmium extract`.';
 
@@ -50,6 +50,7 @@ export function createImporter(site) {
 
     async function save(table, rows) {
       if (table === 'tiles') return tiles.addToSet(source.id, rows);
+      if (table === 'barred') return (places.retired += await retirePlaces(db, rows));
       // A place that the file has but cannot locate has not gone, so `replace` must leave it be.
       if (table === 'unplaced') return recordSources(db, source, 'places', rows);
       await recordSources(db, source, table, rows);
@@ -66,7 +67,7 @@ export function createImporter(site) {
           await tiles.beginSet({ ...source, box: summary.box, drawn: summary.drawn });
         }
       }
-      if (replace) places.retired = await retireMissing(db, source);
+      if (replace) places.retired += await retireMissing(db, source);
       await tiles.showSet(source.id, { replace });
       await sql`analyze places, neighbourhoods, tiles`.execute(db);
     } finally {

@@ -23,6 +23,13 @@ export async function savePlaces(db, rows) {
   return { added, updated: written.length - added, unchanged: rows.length - written.length };
 }
 
+/** Takes places off the map that an earlier file had, and that have since closed or become sensitive. Gives the count. */
+export async function retirePlaces(db, rows) {
+  const { numAffectedRows } = await sql`
+    update places set retired = true where not retired and source_id = any(${column(rows, 'sourceId')})`.execute(db);
+  return Number(numAffectedRows);
+}
+
 export const saveNeighbourhoods = (db, rows) =>
   db
     .insertInto('neighbourhoods')
@@ -31,7 +38,9 @@ export const saveNeighbourhoods = (db, rows) =>
       conflict
         .column('sourceId')
         .doUpdateSet((eb) =>
-          Object.fromEntries(['name', 'kind', 'lat', 'lon', 'cell'].map((key) => [key, eb.ref(`excluded.${key}`)])),
+          Object.fromEntries(
+            ['name', 'kind', 'lat', 'lon', 'cell', 'mentions'].map((key) => [key, eb.ref(`excluded.${key}`)]),
+          ),
         ),
     )
     .execute();

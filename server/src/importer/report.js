@@ -4,12 +4,13 @@ const STAGES = {
   tiles: 'Saving the map',
   neighbourhoods: 'Saving neighbourhoods',
   unplaced: 'Noting places with no position',
+  barred: 'Noting places to keep off the map',
   places: 'Saving places',
 };
 
 const REASONS = {
   unnamed: 'with no name',
-  sensitive: 'clinics, shelters, schools and places of worship',
+  sensitive: 'clinics, shelters, schools, places of worship and adult venues',
   closed: 'closed down',
   unplaced: 'with no position in the file',
   repeated: 'listed twice',

@@ -18,9 +18,13 @@ const CATEGORY_TAGS = [
 const CARE = ['clinic', 'hospital', 'doctors', 'dentist', 'nursing_home', 'shelter', 'social_facility', 'refugee_site'];
 const SCHOOLS = ['school', 'kindergarten', 'childcare', 'college', 'university'];
 const WORSHIP = ['church', 'chapel', 'cathedral', 'mosque', 'synagogue', 'temple', 'shrine', 'monastery'];
-const SENSITIVE_AMENITIES = [...CARE, ...SCHOOLS, 'place_of_worship', 'monastery'];
+const ADULT = ['stripclub', 'brothel', 'swingerclub', 'love_hotel'];
+const SENSITIVE_AMENITIES = [...CARE, ...SCHOOLS, ...ADULT, 'place_of_worship', 'monastery'];
+// Many such clubs are mapped as plain nightclubs or bars, and only their name says more.
+const ADULT_NAME =
+  /\b(strip\W?(club|klub|bar\b|tease)|(table|lap)\W?danc|topless|swingers?\W?[ck]lub|sex\W?[ck]lub|gentlem[ae]n\W?s club|eroti[ck])|стриптиз/i;
 
-const NEIGHBOURHOOD_KINDS = ['neighbourhood', 'quarter', 'suburb', 'borough', 'village', 'hamlet'];
+const NEIGHBOURHOOD_KINDS = ['neighbourhood', 'quarter', 'suburb', 'borough', 'town', 'village', 'hamlet'];
 const OTHER_NAME = /^(name:en|(alt|short|official|loc|int|old)_name(:en)?)$/;
 // OpenStreetMap's own limit on a value.
 const NAME_LENGTH = 255;
@@ -32,13 +36,19 @@ const isSet = (value) => value !== undefined && value !== 'no';
 
 export const categoryOf = (tags) => CATEGORY_TAGS.find(([, key, wanted]) => isOneOf(tags[key], wanted))?.[0];
 
-/** A check-in at a clinic, shelter, school or place of worship would say too much, whatever else the place is. */
+const isAdult = (tags) =>
+  [...ADULT, 'erotic', 'striptease'].some((key) => isSet(tags[key])) ||
+  isOneOf(tags.shop, ['erotic']) ||
+  (isOneOf(tags.amenity, ['nightclub', 'bar', 'pub']) && ADULT_NAME.test(`${tags.name} ${tags.nightclub}`));
+
+/** A check-in at a clinic, shelter, school, place of worship or sex venue would say too much, whatever else it is. */
 export const isSensitive = (tags) =>
   isOneOf(tags.amenity, SENSITIVE_AMENITIES) ||
   isOneOf(tags.education, SCHOOLS) ||
   isSet(tags.healthcare) ||
   isSet(tags.social_facility) ||
   isSet(tags.place_of_worship) ||
+  isAdult(tags) ||
   // `building` is what it was built as: a church that is now a pub has no religion.
   (isSet(tags.religion) && isOneOf(tags.building, WORSHIP));
 

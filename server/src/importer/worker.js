@@ -33,7 +33,7 @@ async function handOver(table, rows, total) {
 
 try {
   // Nothing is handed over until all of the file has been read, so a bad file changes nothing.
-  const { places, neighbourhoods, unplaced, tiles, tileCount, ...summary } = await readExtract(
+  const { places, neighbourhoods, unplaced, barred, tiles, tileCount, ...summary } = await readExtract(
     workerData.path,
     onProgress,
   );
@@ -41,6 +41,7 @@ try {
   await handOver('tiles', tiles, tileCount);
   await handOver('neighbourhoods', neighbourhoods, neighbourhoods.length);
   await handOver('unplaced', unplaced, unplaced.length);
+  await handOver('barred', barred, barred.length);
   await handOver('places', places, places.length);
   parentPort.postMessage({ done: true });
 } catch (error) {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cellAt } from '@hereabouts/core/cells';
+import { cellAt, cellCentre } from '@hereabouts/core/cells';
 import fc from 'fast-check';
-import { distinctName, listedWith, namesake, plainName, withNeighbours } from '../naming.js';
+import { labelRooms, withNeighbours } from '../naming.js';
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const middles = fc.record({
@@ -22,12 +22,32 @@ function placed(middle, { name, north, east }) {
 }
 
 test('rooms that are listed together have different labels, whatever the map holds', () => {
-  const property = fc.property(middles, offsets, fc.array(offsets, { maxLength: 5 }), (middle, city, others) => {
-    const neighbourhoods = others.map((offset) => placed(middle, offset));
+  const some = (maxLength) => fc.array(offsets, { maxLength });
+  const property = fc.property(middles, offsets, some(5), some(30), (middle, city, ...things) => {
+    const [neighbourhoods, landmarks] = things.map((list) => list.map((offset) => placed(middle, offset)));
     const listed = withNeighbours([cellAt(middle)]);
-    const nameOf = (cell) => plainName(cell, namesake(cell, neighbourhoods) ?? placed(middle, city));
-    const plainNames = new Map(listedWith(listed).map((cell) => [cell, nameOf(cell)]));
-    assert.equal(new Set(listed.map((cell) => distinctName(cell, plainNames))).size, listed.length);
+    const labels = labelRooms(listed, { neighbourhoods, landmarks, cityAt: () => placed(middle, city) });
+    assert.equal(new Set(labels.values()).size, listed.length);
   });
   fc.assert(property, { seed: 5, numRuns: 200 });
+});
+
+const inCell = (cell, name, more) => ({ name, cell, ...cellCentre(cell), ...more });
+const PORTO = { neighbourhoods: [], landmarks: [], cityAt: () => inCell('ez3fh5', 'Porto') };
+const labelsOf = (cells, map) => [...labelRooms(cells, { ...PORTO, ...map }).values()];
+
+test('the best-known neighbourhood of a cell names its room, and the rooms beside it that have none', () => {
+  const neighbourhoods = [
+    inCell('ez3fh1', 'Guindais', { mentions: 3 }),
+    inCell('ez3fh1', 'Ribeira', { mentions: 20, lon: -8.6117 }),
+  ];
+  assert.deepEqual(labelsOf(['ez3fh1', 'ez3fh0'], { neighbourhoods }), ['Ribeira', 'Ribeira South']);
+});
+
+test('rooms in one direction from the city are told apart by a landmark, and failing that by a number', () => {
+  assert.deepEqual(labelsOf(['ez3fhh', 'ez3fhj', 'ez3fhn'], { landmarks: [inCell('ez3fhj', 'Covelo Park')] }), [
+    'Porto North',
+    'Porto, near Covelo Park',
+    'Porto North, area 9',
+  ]);
 });

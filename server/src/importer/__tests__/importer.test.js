@@ -59,6 +59,13 @@ test('replace retires only what earlier files of the same name had, and a later 
   assert.deepEqual([(await placeOf(202)).id, (await placeOf(202)).retired], [id, false]);
 });
 
+test('any newer file retires a place that has closed or become sensitive', async () => {
+  await importAs('then.osm.pbf', [node(301, [0, 0], cafe('Café')), node(302, [0, 0], cafe('Café'))]);
+  const now = [node(301, [0, 0], { amenity: 'clinic' }), node(302, [0, 0], { ...cafe('Café'), disused: 'yes' })];
+  assert.equal((await importAs('now.osm.pbf', now)).places.retired, 2);
+  assert.deepEqual([(await placeOf(301)).retired, (await placeOf(302)).retired], [true, true]);
+});
+
 const MANY = asPbf([
   ...Array.from({ length: 1200 }, (_, index) => node(1000 + index, [index, 0], cafe('Café'))),
   ...way(1, through('0,0 9,9'), { highway: 'primary' }),

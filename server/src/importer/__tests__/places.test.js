@@ -8,7 +8,7 @@ import { isInside, pointFor } from '../shapes.js';
 import { asPbf, cafe, fileOf, lonLat, multipolygon, node, square, way } from './files.js';
 
 const read = (elements) => readExtract(fileOf(asPbf(elements)));
-const named = (tagSets) => tagSets.map((tags, index) => node(index + 1, [index, 0], { name: `N${index}`, ...tags }));
+const named = (tagSets) => tagSets.map((tags, index) => node(index + 10, [index, 0], { name: `N${index}`, ...tags }));
 
 test('sorts places into the six categories', async () => {
   const cases = [
@@ -20,6 +20,8 @@ test('sorts places into the six categories', async () => {
     [{ natural: 'beach' }, 'outdoors'],
     [{ leisure: 'stadium' }, 'events'],
     [{ amenity: 'pub', building: 'church' }, 'drink'],
+    [{ amenity: 'bar', name: 'Sunset Strip Barcelona', erotic: 'no' }, 'drink'],
+    [{ amenity: 'pub', name: 'Essex Club' }, 'drink'],
   ];
   const { places } = await read(named([...cases.map(([tags]) => tags), { amenity: 'bank' }]));
   assert.deepEqual(
@@ -28,7 +30,7 @@ test('sorts places into the six categories', async () => {
   );
 });
 
-test('never takes a clinic, shelter, school or place of worship, whatever else it is', async () => {
+test('never takes a clinic, shelter, school, place of worship or sex venue, whatever else it is', async () => {
   const sensitive = [
     { amenity: 'clinic', shop: 'bakery' },
     { amenity: 'cafe', healthcare: 'counselling' },
@@ -37,6 +39,10 @@ test('never takes a clinic, shelter, school or place of worship, whatever else i
     { amenity: 'library;school' },
     { amenity: 'place_of_worship', tourism: 'museum' },
     { tourism: 'museum', building: 'mosque', religion: 'muslim' },
+    { amenity: 'nightclub', name: 'Copa Kabana Strip Club' },
+    { amenity: 'bar', name: 'Golden Tabledance' },
+    { amenity: 'nightclub', erotic: 'yes' },
+    { amenity: 'bar;stripclub' },
   ];
   const { places, skipped } = await read(named(sensitive));
   assert.deepEqual([places, skipped.sensitive], [[], sensitive.length]);
@@ -86,6 +92,17 @@ test('takes neighbourhoods from points and areas', async () => {
     neighbourhoods.map(({ name, kind }) => `${name} ${kind}`),
     ['N0 suburb', 'Docks neighbourhood'],
   );
+});
+
+test('counts the streets and places nearby that are named after a neighbourhood', async () => {
+  const { neighbourhoods } = await read([
+    node(1, [0, 0], { place: 'neighbourhood', name: 'Sé' }),
+    node(2, [1, 1], cafe('Café da SE')),
+    node(3, [2, 2], cafe('Serra')),
+    node(4, [9000, 0], cafe('Sé')),
+    ...way(1, square(0, 0, 20, 20), { highway: 'residential', name: 'Rua da Sé' }),
+  ]);
+  assert.equal(neighbourhoods[0].mentions, 3);
 });
 
 test("an area's point is inside it, however its ring is split, ordered and turned", () => {

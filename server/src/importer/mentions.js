@@ -1,0 +1,31 @@
+import { cellAt, neighbours } from '@hereabouts/core/cells';
+import { fold } from '../places/search-names.js';
+
+const asWords = (name) => ` ${fold(name)} `;
+
+/**
+ * Tells which neighbourhoods people really speak of, which their tags do not: those are the ones that the streets,
+ * buildings and cafés round them are named after.
+ */
+export function createMentions() {
+  const namesByCell = new Map();
+
+  return {
+    add({ tags: { name }, outline }) {
+      const [lon, lat] = (name && (outline.point ?? outline.outer[0]?.[0])) || [];
+      if (lon === undefined) return;
+      const cell = cellAt({ lat, lon });
+      if (!namesByCell.has(cell)) namesByCell.set(cell, new Map());
+      const counts = namesByCell.get(cell);
+      counts.set(name, (counts.get(name) ?? 0) + 1);
+    },
+
+    /** How many objects in and beside a neighbourhood's cell have its name in theirs. */
+    of({ name, cell }) {
+      const words = asWords(name);
+      return [cell, ...neighbours(cell)]
+        .flatMap((near) => [...(namesByCell.get(near) ?? [])])
+        .reduce((sum, [other, count]) => sum + (asWords(other).includes(words) ? count : 0), 0);
+    },
+  };
+}
