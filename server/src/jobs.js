@@ -2,6 +2,7 @@ import { SECOND } from '@hereabouts/core/time';
 
 const CHECK_EVERY = 2 * SECOND;
 const RETRY_AFTER = 30 * SECOND;
+const WAIT_FOR_SLOW = SECOND;
 
 /**
  * Periodic work. It runs at start and then whenever the clock says that it is due, so it catches up after a sleep or a
@@ -28,8 +29,9 @@ export function createJobs({ clock, limiter, log }) {
   const settle = () => Promise.all(jobs.map((job) => job.running));
 
   return {
-    every(name, interval, work) {
-      jobs.push({ name, interval, work, retryAt: Infinity, running: null });
+    /** Work that is `slow` grows with the site or waits on others, and may go on after the server has started. */
+    every(name, interval, work, { slow = false } = {}) {
+      jobs.push({ name, interval, work, slow, retryAt: Infinity, running: null });
     },
 
     /** Resolves once everything that is due now has been done. */
@@ -39,7 +41,10 @@ export function createJobs({ clock, limiter, log }) {
     },
 
     async start() {
-      await this.runDue();
+      jobs.forEach(begin);
+      await Promise.all(jobs.map((job) => job.slow || job.running));
+      await Promise.race([settle(), new Promise((resolve) => (timer = setTimeout(resolve, WAIT_FOR_SLOW)))]);
+      clearTimeout(timer);
       timer = setInterval(() => jobs.forEach(begin), CHECK_EVERY);
     },
 

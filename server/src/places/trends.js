@@ -34,7 +34,7 @@ export function createTrends({ db, bus, clock, jobs, trending }) {
     for (const batch of batchesOf(active)) await refresh(await findStale(db, batch, clock.now()));
     return active.length;
   }
-  jobs.every('age-trends', AGEING_INTERVAL, age);
+  jobs.every('age-trends', AGEING_INTERVAL, age, { slow: true });
 
   return {
     /** Call after committing anything that changes a place's check-ins or visible posts. */
