@@ -12,6 +12,7 @@ after(() => server.close());
 
 const refresh = (token) => server.guest.post('/auth/token', { grant_type: 'refresh_token', refresh_token: token });
 const rowsOf = (table) => server.site.db.selectFrom(table).selectAll().execute();
+const SPARE = /[A-Z]{4}-[A-Z]{4}-[A-Z]{4}/;
 const otherThan = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
 
 function assertRefused({ status, body }, error = 'invalid_grant') {
@@ -81,7 +82,10 @@ describe('the sign-in page', () => {
     for (const email of ['known@example.com', 'leaving@example.com', 'stranger@example.com']) {
       const { asked, code, enter } = await askForCode(email);
       const pages = [asked, await enter(otherThan(code))].map(({ status, html }) => status + html).join();
-      seen.add(pages.replace(/eyJ[\w.-]+/g, '').replaceAll(email, '') + server.mail.at(-1).text.replace(code, ''));
+      seen.add(
+        pages.replace(/eyJ[\w.-]+/g, '').replaceAll(email, '') +
+          server.mail.at(-1).text.replace(code, '').replace(SPARE, ''),
+      );
     }
     assert.equal(seen.size, 1);
   });
@@ -134,10 +138,31 @@ describe('an email code', () => {
     const answers = await Promise.all(Array.from({ length: 8 }, () => ask('MANY@example.com')));
     const refused = answers.filter(({ status }) => status === 429);
     assert.equal(refused.length, 3);
-    assert.match(refused[0].html, /Try again in 60 minutes/);
+    assert.match((await refused[0].submit('/auth/resend')).html, /Try again in 60 minutes/);
     assert.equal((await ask('neighbour@example.com')).status, 200);
     await server.advance(HOUR);
     assert.ok((await signIn(server, 'many@example.com')).access_token);
+  });
+
+  test('cannot be denied to its owner by a stranger who uses up the mails and the guesses', async () => {
+    const email = 'target@example.com';
+    for (let visit = 0; visit < 5; visit++) {
+      const { code, enter } = await askForCode(email);
+      for (let guess = 0; guess < 5; guess++) await enter(otherThan(code));
+    }
+    const sent = server.mail.length;
+    const [oldest, newest] = [-5, -1].map((index) => SPARE.exec(server.mail.at(index).text)[0]);
+    await server.advance(59 * MINUTE);
+
+    const { asked, code, enter, exchange } = await askForCode(email);
+    assert.deepEqual([asked.status, server.mail.length], [429, sent]);
+    assert.match(asked.html, /Spare code/);
+    for (const wrong of [code, 'BCDF-GHJK-LMNP']) assert.equal((await enter(wrong)).status, 400);
+    assert.equal((await (await askForCode('other@example.com')).enter(newest)).status, 400);
+    assert.equal((await exchange(await enter(` ${newest.toLowerCase().replaceAll('-', ' ')} `))).status, 200);
+    assert.equal((await enter(newest)).status, 400);
+    await server.advance(MINUTE);
+    assert.equal((await enter(oldest)).status, 400);
   });
 
   test('reaches a café of sixty people on one Wi-Fi within a minute', async () => {

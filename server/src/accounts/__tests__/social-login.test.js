@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { generateKeyPairSync } from 'node:crypto';
 import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
-import { DAY } from '@hereabouts/core/time';
+import { DAY, MINUTE } from '@hereabouts/core/time';
 import { jwtVerify } from 'jose';
 import { OAuth2Server } from 'oauth2-mock-server';
 import { holding } from '../../../testing/client.js';
@@ -154,6 +155,27 @@ test('the web page deletes an account through its provider, and its suspension o
   await server.advance(7 * DAY);
   const again = await signInWith('Google', { sub: 'rude', email: 'fresh@example.com', email_verified: true });
   assert.equal((await again.post('/me', { handle: 'polite' })).body.status, 'suspended');
+});
+
+test("deleting an account hands Apple's token back, and asks again if Apple is down", async () => {
+  const { service } = issuers.Apple;
+  let issued;
+  service.once('beforeResponse', ({ body }) => (issued = body.refresh_token));
+  const leaver = await signInWith('Apple', { sub: 'leaver' });
+  assert.ok(!JSON.stringify(await server.site.db.selectFrom('identities').selectAll().execute()).includes(issued));
+
+  const asked = [];
+  service.on('beforeRevoke', (answer, request) => {
+    if (asked.push(request.body ?? text(request)) === 1) answer.statusCode = 503;
+  });
+  await server.advance(MINUTE);
+  assert.equal(asked.length, 0);
+  await leaver.delete('/me');
+  for (let round = 0; round < 3; round++) await server.advance(MINUTE);
+  assert.equal(asked.length, 2);
+  const form = new URLSearchParams(await asked[1]);
+  assert.deepEqual([form.get('token'), form.get('token_type_hint')], [issued, 'refresh_token']);
+  await jwtVerify(form.get('client_secret'), publicKey, { currentDate: new Date(server.clock.now() - MINUTE) });
 });
 
 test('a mistake in the settings is named', () => {

@@ -5,19 +5,22 @@ import { sql } from 'kysely';
 import { Refusal, invalid } from '../../errors.js';
 import { keyedHash } from '../hashes.js';
 import { createSmtpMailer } from './mailer.js';
+import { SPARE_LETTERS } from './typed.js';
 
 export const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 // A code that was used does not count, so signing in on one device after another never meets this limit.
 const UNUSED_CODES_PER_HOUR = 5;
 
-const mailOf = ({ email, code, deleting }) => ({
+const mailOf = ({ email, code, spareCode, deleting }) => ({
   to: email,
   subject: `${code} is your ${APP_NAME} code`,
   text:
     `Your code ${deleting ? `for deleting your ${APP_NAME} account` : `for signing in to ${APP_NAME}`} is ${code}\n\n` +
     `It works for ${CODE_MINUTES} minutes, on the page where you asked for it.\n` +
-    'Never pass it on. If you did not ask for it, you can ignore this email.\n',
+    'If you did not ask for it, you can ignore this email.\n\n' +
+    `Should the page ask for a spare code within the next hour, it is ${spareCode}\n\n` +
+    'Never pass either code on.\n',
 });
 
 function chooseDelivery({ config, mailer = config.SMTP_URL && createSmtpMailer(config) }) {
@@ -35,11 +38,29 @@ function tooMany(retryAfterMs) {
 /**
  * Proves that somebody reads an address's mail. Nothing here looks at the accounts, so nothing can reveal who has one.
  * A code works only in the visit that asked for it, so a stranger's guesses never use up its owner's tries.
+ *
+ * A stranger can still use up the address's mails. But each of them also holds a spare code, too long to guess, which
+ * works in any visit for as long as that mail counts against the limit. So the owner always has a way in.
  */
 export function createEmailCodes(site) {
   const { db, clock, jobs, secrets, log } = site;
   const deliver = chooseDelivery(site);
   const hashOf = (...values) => keyedHash(secrets.auth, 'email-code', ...values);
+
+  function spareCodeOf(id) {
+    const bytes = Buffer.from(hashOf('spare', id), 'base64url').subarray(0, 12);
+    const letters = Array.from(bytes, (byte) => SPARE_LETTERS[byte % SPARE_LETTERS.length]);
+    return letters.join('').match(/.{4}/g).join('-');
+  }
+
+  const unusedCodes = (from, addressHash) =>
+    from
+      .selectFrom('emailCodes')
+      .select(['id', 'sentAt'])
+      .where('addressHash', '=', addressHash)
+      .where('sentAt', '>', clock.now() - HOUR)
+      .orderBy('sentAt')
+      .execute();
 
   jobs.every('purge-email-codes', 10 * MINUTE, () =>
     db
@@ -50,13 +71,7 @@ export function createEmailCodes(site) {
 
   async function reserve(trx, row) {
     await sql`select pg_advisory_xact_lock(hashtext(${row.addressHash}))`.execute(trx);
-    const unused = await trx
-      .selectFrom('emailCodes')
-      .select('sentAt')
-      .where('addressHash', '=', row.addressHash)
-      .where('sentAt', '>', row.sentAt - HOUR)
-      .orderBy('sentAt')
-      .execute();
+    const unused = await unusedCodes(trx, row.addressHash);
     if (unused.length >= UNUSED_CODES_PER_HOUR) throw tooMany(unused[0].sentAt + HOUR - row.sentAt);
     await trx.insertInto('emailCodes').values(row).execute();
   }
@@ -70,7 +85,7 @@ export function createEmailCodes(site) {
       const row = { id, visit, addressHash: hashOf(email), codeHash: hashOf(email, code), sentAt: clock.now() };
       await db.transaction().execute((trx) => reserve(trx, row));
       try {
-        await deliver({ email, code, deleting });
+        await deliver({ email, code, spareCode: spareCodeOf(id), deleting });
       } catch (error) {
         // An outage must not use up somebody's codes, but a code that was guessed at still counts.
         await db.deleteFrom('emailCodes').where('id', '=', id).where('tries', '=', 0).execute();
@@ -102,6 +117,14 @@ export function createEmailCodes(site) {
           ? 'That is not the code we sent. Check it and try again.'
           : 'That code no longer works. Send a new one.',
       );
+    },
+
+    /** Spends a spare code, or throws. Tries are not counted, since a stranger could use those up too. */
+    async spendSpare({ email }, spareCode) {
+      const unused = await unusedCodes(db, hashOf(email));
+      const found = unused.find(({ id }) => hashOf(spareCodeOf(id)) === hashOf(spareCode));
+      const spent = found && (await db.deleteFrom('emailCodes').where('id', '=', found.id).executeTakeFirst());
+      if (!spent?.numDeletedRows) throw invalid('That spare code does not work. Use the one in our newest email.');
     },
   };
 }

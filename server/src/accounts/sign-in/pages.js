@@ -48,14 +48,29 @@ ${socialLinks}`,
   };
 }
 
-export function codePage({ ticket, startTicket, email, printed, resent, problem }) {
-  const digits = markup`type="text" inputmode="numeric" autocomplete="one-time-code"`;
+function askForCode({ email, printed, resent }) {
   const code = resent ? 'a new code' : 'a six-digit code';
   const where = printed ? `This server sends no mail. It printed ${code} in its terminal for` : `We sent ${code} to`;
   return {
+    words: markup`${where} <strong>${email}</strong>. It works for ${CODE_MINUTES} minutes.`,
+    label: 'Code',
+    attributes: markup`type="text" inputmode="numeric" autocomplete="one-time-code"`,
+  };
+}
+
+const askForSpareCode = ({ email }) => ({
+  words: markup`We have sent all the codes that we can for now to <strong>${email}</strong>. You can still go on: open
+our newest email, even if you did not ask for it, and enter its twelve-letter spare code.`,
+  label: 'Spare code',
+  attributes: markup`type="text" autocomplete="off" autocapitalize="characters" spellcheck="false"`,
+});
+
+export function codePage({ ticket, startTicket, email, printed, resent, limited, problem }) {
+  const { words, label, attributes } = (limited ? askForSpareCode : askForCode)({ email, printed, resent });
+  return {
     title: printed ? 'Check the terminal' : 'Check your email',
-    content: markup`<p>${where} <strong>${email}</strong>. It works for ${CODE_MINUTES} minutes.</p>
-${form('/auth/code', ticket, markup`${field('code', 'Code', digits, problem)}<button class="primary" type="submit">Continue</button>`)}
+    content: markup`<p>${words}</p>
+${form('/auth/code', ticket, markup`${field('code', label, attributes, problem)}<button class="primary" type="submit">Continue</button>`)}
 <div class="others">
 ${form('/auth/resend', ticket, markup`<button class="quiet">Send a new code</button>`)}
 <a class="button quiet" href="/auth/start?ticket=${startTicket}">Use another address</a>

@@ -84,7 +84,10 @@ function createProvider(site, settings) {
         }),
       ),
 
-    /** Checks the provider's answer, and gives `{subject, email}`, with `email` only if the provider verified it. */
+    /**
+     * Checks the provider's answer, and gives `{subject, email, grant}`: `email` only if the provider verified it, and
+     * `grant` only if it gave lasting access that can be handed back.
+     */
     proofFrom: (answer, { state, nonce, verifier }) =>
       withProvider(async (connection) => {
         const url = new URL(`?${new URLSearchParams(answer)}`, redirectUri());
@@ -94,9 +97,13 @@ function createProvider(site, settings) {
         // A provider may keep the address out of the ID token, and give it only on request.
         const mustAsk = !claims.email && connection.serverMetadata().userinfo_endpoint;
         const profile = mustAsk ? await oidc.fetchUserInfo(connection, tokens.access_token, claims.sub) : claims;
+        const token = connection.serverMetadata().revocation_endpoint && tokens.refresh_token;
+        const grant = token && { providerId: id, token };
         // No address holds a space, so a subject can never be taken for one.
-        return { subject: `${claims.iss} ${claims.sub}`, email: verifiedEmail(profile) };
+        return { subject: `${claims.iss} ${claims.sub}`, email: verifiedEmail(profile), grant };
       }),
+
+    revoke: async (token) => oidc.tokenRevocation(await connect(), token, { token_type_hint: 'refresh_token' }),
   };
 }
 

@@ -6,8 +6,9 @@ import { createEmailCodes } from './email-codes.js';
 import { sendPage } from './markup.js';
 import { codePage, confirmDeletionPage, noticePage, startPage } from './pages.js';
 import { createProviders } from './providers.js';
+import { createRevocation } from './revocation.js';
 import { createTickets } from './tickets.js';
-import { readAddress, readCode } from './typed.js';
+import { readAddress, readCode, readSpareCode } from './typed.js';
 
 const CONFIRM_WITHIN = 10 * MINUTE;
 
@@ -37,6 +38,8 @@ export function createSignIn(site) {
   const tickets = createTickets(site);
   const codes = createEmailCodes(site);
   const providers = createProviders(site);
+  const revocation = createRevocation(site, providers, tickets);
+  const printed = !site.mailer && !config.SMTP_URL;
   const usable = codes.available || providers.length > 0;
   if (!usable) site.log.warn('Nobody can sign in to this server. Set SMTP_URL, or set up social login.');
 
@@ -49,15 +52,19 @@ export function createSignIn(site) {
 
   async function showCode(reply, errand, more) {
     const ticket = await tickets.seal('code', errand);
-    const startTicket = await tickets.seal('start', { ...errand, email: undefined });
-    const printed = !site.mailer && !config.SMTP_URL;
-    return sendPage(reply, codePage({ ticket, startTicket, email: errand.email, printed, ...more }));
+    const { email, limited, ...purpose } = errand;
+    const startTicket = await tickets.seal('start', purpose);
+    return sendPage(reply, codePage({ ticket, startTicket, email, limited, printed, ...more }));
   }
+
+  // Only a mail holds a spare code.
+  const needsSpareCode = (error) => error.code === 'rate_limited' && !printed;
 
   /** Only now, with the proof in hand, does a page say anything about an account. */
   async function finish(reply, { app, deleting }, proof) {
     const user = await (deleting ? identities.find(proof) : identities.findOrCreate(proof));
     if (!user) return sendPage(reply, NO_ACCOUNT);
+    if (proof.grant) await revocation.keep(user.id, proof);
     if (user.status === 'deletionRequested') return sendPage(reply.code(deleting ? 200 : 403), LEAVING);
     if (deleting) {
       const ticket = await tickets.seal('delete', user.id, CONFIRM_WITHIN);
@@ -87,7 +94,9 @@ export function createSignIn(site) {
         if (!email) throw invalid('Enter an address such as name@example.com.');
         await codes.send({ ...errand, email });
       } catch (error) {
-        return showStart(reply, errand, { typed, problem: explain(reply, error) });
+        const problem = explain(reply, error);
+        if (needsSpareCode(error)) return showCode(reply, { ...errand, email, limited: true });
+        return showStart(reply, errand, { typed, problem });
       }
       return showCode(reply, { ...errand, email });
     },
@@ -97,17 +106,18 @@ export function createSignIn(site) {
       try {
         await codes.send(errand);
       } catch (error) {
-        return showCode(reply, errand, { problem: explain(reply, error) });
+        return showCode(reply, { ...errand, limited: needsSpareCode(error) }, { problem: explain(reply, error) });
       }
-      return showCode(reply, errand, { resent: true });
+      return showCode(reply, { ...errand, limited: false }, { resent: true });
     },
 
     async takeCode(reply, { ticket, code: typed }) {
       const errand = await tickets.open('code', ticket);
-      const code = readCode(typed);
+      const [code, spareCode] = [readCode(typed), readSpareCode(typed)];
       try {
-        if (!code) throw invalid('The code has six digits.');
-        await codes.spend(errand, code);
+        if (spareCode) await codes.spendSpare(errand, spareCode);
+        else if (code) await codes.spend(errand, code);
+        else throw invalid(errand.limited ? 'The spare code has twelve letters.' : 'The code has six digits.');
       } catch (error) {
         return showCode(reply, errand, { problem: explain(reply, error) });
       }

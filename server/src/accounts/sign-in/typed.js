@@ -21,6 +21,13 @@ export function readAddress(typed) {
   return canonicalAddress(bare.replace(/^mailto:|\.$/gi, ''));
 }
 
+// No vowels, so that a spare code spells nothing, and no digits, so that it is never taken for the other code.
+export const SPARE_LETTERS = 'BCDFGHJKLMNPQRSTVWXZ';
+const SPARE = new RegExp(`\\b${Array(3).fill(`([${SPARE_LETTERS}]{4})`).join('\\W{0,3}')}\\b`);
+
+/** Reads a spare code, such as BCDF-GHJK-LMNP, in any case and however it is spaced. */
+export const readSpareCode = (typed) => SPARE.exec(plain(typed).toUpperCase())?.slice(1).join('-');
+
 /** Reads six digits as a person types or pastes them: spaced, hyphenated, in Arabic script, or inside a sentence. */
 export function readCode(typed) {
   // The last hexadecimal place of each of these code points is the digit's value.
