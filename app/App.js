@@ -27,9 +27,12 @@ export default function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          <AppFrame>
-            <CrashBoundary>{stage === 'starting' ? <Starting /> : <AppNavigator />}</CrashBoundary>
-          </AppFrame>
+          {/* An error that no boundary catches would reach the crash report with its message. */}
+          <CrashBoundary>
+            <AppFrame>
+              <CrashBoundary>{stage === 'starting' ? <Starting /> : <AppNavigator />}</CrashBoundary>
+            </AppFrame>
+          </CrashBoundary>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -36,6 +36,7 @@ export default function Button({ title, kind = 'primary', icon, compact, busy, d
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   pill: {
     minHeight: size.button,
+    maxWidth: '100%',
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
     borderRadius: radius.pill,

@@ -26,6 +26,7 @@ const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
   pill: {
     minHeight: 36,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { makeStyles } from '../hooks/useTheme';
 import Chip from './Chip';
 
-/** Chips that share a row and switch the list under them. `options` maps each value to its title. */
-export default function ChipTabs({ label, options, value, onChange }) {
+/** Chips that share a row and choose one value. `options` maps each value to its title, and `icons` to its icon. */
+export default function ChipTabs({ label, options, icons, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
@@ -11,6 +11,7 @@ export default function ChipTabs({ label, options, value, onChange }) {
         <Chip
           key={option}
           title={title}
+          icon={icons?.[option]}
           selected={option === value}
           onPress={() => onChange(option)}
           style={styles.chip}
@@ -20,4 +21,7 @@ export default function ChipTabs({ label, options, value, onChange }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ row: { flexDirection: 'row', gap: space.sm }, chip: { flex: 1 } }));
+const useStyles = makeStyles(({ space }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  chip: { flexGrow: 1, maxWidth: '100%' },
+}));

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, useTheme } from '../hooks/useTheme';
+import { BAR_GROWTH } from '../constants/theme';
+import { MostGrowth, makeStyles, useTheme } from '../hooks/useTheme';
 import BackButton from './BackButton';
 import Text from './Text';
 
@@ -11,27 +12,29 @@ export default function Header({ title, subtitle, back, right, children }) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + space.md }]}>
-      <View style={styles.row}>
-        {back && <BackButton />}
-        <View style={[styles.titles, !back && styles.indented]}>
-          <Text
-            role="heading"
-            variant={back ? 'title' : 'header'}
-            tone="accentText"
-            numberOfLines={1}
-            style={styles.start}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="faint" numberOfLines={2} style={styles.start}>
-              {subtitle}
+      <MostGrowth value={BAR_GROWTH}>
+        <View style={styles.row}>
+          {back && <BackButton />}
+          <View style={[styles.titles, !back && styles.indented]}>
+            <Text
+              role="heading"
+              variant={back ? 'title' : 'header'}
+              tone="accentText"
+              numberOfLines={2}
+              style={styles.start}
+            >
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" tone="faint" numberOfLines={2} style={styles.start}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {right}
         </View>
-        {right}
-      </View>
-      {children}
+        {children}
+      </MostGrowth>
     </View>
   );
 }

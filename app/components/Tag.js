@@ -9,7 +9,7 @@ export default function Tag({ title, icon, style }) {
   return (
     <View style={[styles.tag, style]}>
       {icon && <Icon name={icon} size={12} tone="accentText" />}
-      <Text variant="overline" tone="accentText" numberOfLines={1}>
+      <Text variant="overline" tone="accentText" style={styles.title}>
         {title}
       </Text>
     </View>
@@ -19,6 +19,7 @@ export default function Tag({ title, icon, style }) {
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   tag: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
@@ -27,4 +28,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
+  title: { flexShrink: 1 },
 }));

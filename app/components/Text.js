@@ -1,8 +1,13 @@
-import { Text as NativeText } from 'react-native';
-import { useTheme } from '../hooks/useTheme';
+import { useContext } from 'react';
+import { Text as NativeText, Platform, StyleSheet } from 'react-native';
+import { MostGrowth, useTheme } from '../hooks/useTheme';
+import { grown } from '../utils/grown';
 
 // Headings are large already, so they grow less than body text when the system's text size does.
-const MOST_GROWTH = { display: 1.4, header: 1.3, title: 1.5 };
+const HEADING_GROWTH = { display: 1.4, header: 1.3, title: 1.5 };
+
+// Hebrew, Arabic or a script of their kind, before any letter of another.
+const RIGHT_TO_LEFT = /^[^A-Za-z\u00C0-\u058F\u0900-\u1FFF\u3040-\uD7AF]*?[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
 /**
  * `variant` names a key of `theme.type` and `tone` a key of `theme.colors`.
@@ -10,11 +15,23 @@ const MOST_GROWTH = { display: 1.4, header: 1.3, title: 1.5 };
  */
 export default function Text({ variant = 'body', tone = 'text', centred, style, ...rest }) {
   const { type, colors } = useTheme();
-  return (
-    <NativeText
-      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
-      style={[type[variant], { color: colors[tone] }, centred && { textAlign: 'center' }, style]}
-      {...rest}
-    />
-  );
+  const usual = Math.min(useContext(MostGrowth), HEADING_GROWTH[variant] ?? Infinity);
+  const most = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? usual);
+  const reversed = typeof rest.children === 'string' && RIGHT_TO_LEFT.test(rest.children);
+  const look = [
+    styles.box,
+    type[variant],
+    { color: colors[tone] },
+    reversed && styles.reversed,
+    centred && styles.centred,
+  ];
+  return <NativeText maxFontSizeMultiplier={most} style={grown([look, style], most)} {...rest} />;
 }
+
+const styles = StyleSheet.create({
+  // As on a phone: never wider than its parent, broken inside a word if need be, and shrunk in a row only when asked.
+  box: Platform.select({ web: { minWidth: 0, maxWidth: '100%', flexShrink: 0 }, default: {} }),
+  // Phones align text by the app's language, not by its own.
+  reversed: { writingDirection: 'rtl', textAlign: 'right' },
+  centred: { textAlign: 'center' },
+});

@@ -1,7 +1,9 @@
 import { characterCount } from '@hereabouts/core/text';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { makeStyles, useTheme } from '../hooks/useTheme';
+import { MostGrowth, makeStyles, useTheme } from '../hooks/useTheme';
+import { grown } from '../utils/grown';
+import Problem from './Problem';
 import Text from './Text';
 
 /**
@@ -13,7 +15,7 @@ export default function TextField({ label, hint, error, limit, style, inputStyle
   const { colors, name } = useTheme();
   const [focused, setFocused] = useState(false);
   const count = limit ? characterCount(input.value ?? '') : 0;
-  const note = error || hint;
+  const most = useContext(MostGrowth);
 
   return (
     <View style={[styles.field, style]}>
@@ -24,7 +26,8 @@ export default function TextField({ label, hint, error, limit, style, inputStyle
         aria-label={label}
         aria-invalid={Boolean(error)}
         keyboardAppearance={name}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={most}
+        accessibilityHint={error || hint}
         placeholderTextColor={colors.faint}
         selectionColor={colors.accent}
         onFocus={() => setFocused(true)}
@@ -32,25 +35,23 @@ export default function TextField({ label, hint, error, limit, style, inputStyle
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[
-          styles.input,
-          input.multiline && styles.tall,
-          focused && styles.focused,
-          error && styles.wrong,
-          inputStyle,
-        ]}
+        style={grown(
+          [styles.input, input.multiline && styles.tall, focused && styles.focused, error && styles.wrong, inputStyle],
+          most,
+        )}
         {...input}
       />
-      {note || limit ? (
+      {error || hint || limit ? (
         <View style={styles.notes}>
-          <Text
-            role={error ? 'alert' : undefined}
-            variant="caption"
-            tone={error ? 'danger' : 'faint'}
-            style={styles.note}
-          >
-            {note}
-          </Text>
+          <View style={styles.note}>
+            {error ? (
+              <Problem variant="caption">{error}</Problem>
+            ) : (
+              <Text variant="caption" tone="faint">
+                {hint}
+              </Text>
+            )}
+          </View>
           {limit ? (
             <Text variant="caption" tone={count > limit ? 'danger' : 'faint'}>{`${count}/${limit}`}</Text>
           ) : null}

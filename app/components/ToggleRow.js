@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles } from '../hooks/useTheme';
+import Row from './Row';
 import Tappable from './Tappable';
-import Text from './Text';
 
 /** A switch with its words. The whole row is the control, since a bare switch is smaller than a thumb. */
 export default function ToggleRow({ title, hint, value, onChange, ...rest }) {
@@ -14,27 +14,18 @@ export default function ToggleRow({ title, hint, value, onChange, ...rest }) {
       aria-checked={value}
       pressedScale={1}
       onPress={() => onChange(!value)}
-      style={styles.row}
       {...rest}
     >
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        {hint ? (
-          <Text variant="caption" tone="faint">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.thumb, value && styles.thumbOn]} />
-      </View>
+      <Row title={title} hint={hint}>
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={[styles.thumb, value && styles.thumbOn]} />
+        </View>
+      </Row>
     </Tappable>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  row: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: 2 },
+const useStyles = makeStyles(({ colors, radius }) => ({
   track: {
     width: 50,
     height: 30,

@@ -111,6 +111,9 @@ const darkMap = {
   me: '#2F7BFF',
 };
 
+/** How many times its size the text of a bar that stays on screen may grow to. Other text may double. */
+export const BAR_GROWTH = 1.3;
+
 const shared = {
   radius: { sm: 10, md: 16, card: 20, lg: 22, xl: 28, header: 30, pill: 999 },
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },

@@ -12,6 +12,9 @@ Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ sch
 /** Holds part of the tree to one theme's name, as the always-dark welcome slides and photo viewer need. */
 export const FixedTheme = createContext(null);
 
+/** How many times its own size text may grow to. Bars that stay on screen lower it, to leave room for the content. */
+export const MostGrowth = createContext(2);
+
 export function useTheme() {
   const fixed = useContext(FixedTheme);
   const chosen = useSettings((settings) => settings.theme);

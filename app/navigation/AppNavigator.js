@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useTheme } from '../hooks/useTheme';
+import { dismissDialog } from '../stores/dialogs';
 import { useSession } from '../stores/session';
 import ChatRoomScreen from '../views/ChatRoomScreen';
 import CheckInScreen from '../views/CheckInScreen';
@@ -22,6 +23,19 @@ import Tabs from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 const documentTitle = { formatter: () => APP_NAME };
+let shownRoute;
+
+// A browser's Back button, or a notification, can take away the screen that a question was about.
+function dismissOnLeaving() {
+  const { key } = navigationRef.getCurrentRoute() ?? {};
+  if (key !== shownRoute) dismissDialog();
+  shownRoute = key;
+}
+
+function onReady() {
+  dismissOnLeaving();
+  openWaitingRoute();
+}
 
 export default function AppNavigator() {
   const stage = useSession((session) => session.stage);
@@ -35,7 +49,8 @@ export default function AppNavigator() {
   return (
     <NavigationContainer
       ref={navigationRef}
-      onReady={openWaitingRoute}
+      onReady={onReady}
+      onStateChange={dismissOnLeaving}
       linking={linking}
       theme={theme}
       documentTitle={documentTitle}

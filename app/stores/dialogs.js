@@ -4,10 +4,12 @@ import { onSignOut } from '../services/storage';
 
 export const useDialogs = create(() => ({ dialog: null, notice: null }));
 
+export const dismissDialog = () => useDialogs.getState().dialog?.close();
+
 function open(dialog) {
   // The keyboard would cover the lower buttons.
   Keyboard.dismiss();
-  useDialogs.getState().dialog?.close();
+  dismissDialog();
   return new Promise((resolve) => {
     const close = (answer) => {
       useDialogs.setState({ dialog: null });
@@ -38,6 +40,6 @@ export function toast(message) {
 }
 
 onSignOut(() => {
-  useDialogs.getState().dialog?.close();
+  dismissDialog();
   useDialogs.setState({ notice: null });
 });

@@ -7,6 +7,7 @@ import Header from '../components/Header';
 import LocationPrompt from '../components/LocationPrompt';
 import DraftMedia from '../components/posts/DraftMedia';
 import PlacePicker from '../components/posts/PlacePicker';
+import Problem from '../components/Problem';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import SectionLabel from '../components/SectionLabel';
@@ -81,9 +82,13 @@ export default function ComposeScreen({ navigation, route }) {
         {located && (
           <Card style={styles.where}>
             <SectionLabel>Post to</SectionLabel>
-            <Text role={tooFar ? 'alert' : undefined} variant="caption" tone={tooFar ? 'danger' : 'secondary'}>
-              {tooFar ? `${place.name} is not near you. Choose this area or a nearer place.` : audience(place)}
-            </Text>
+            {tooFar ? (
+              <Problem variant="caption">{`${place.name} is not near you. Choose this area or a nearer place.`}</Problem>
+            ) : (
+              <Text variant="caption" tone="secondary">
+                {audience(place)}
+              </Text>
+            )}
             <PlacePicker value={place} onChange={(chosen) => change({ place: chosen })} />
           </Card>
         )}

@@ -1,27 +1,13 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
 import ProfileForm from '../components/account/ProfileForm';
 import Header from '../components/Header';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
+import { useFormExit } from '../hooks/useFormExit';
 import { useProfileForm } from '../hooks/useProfileForm';
-import { confirm } from '../stores/dialogs';
 
-const DISCARD = {
-  title: 'Discard your changes?',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  destructive: true,
-};
-
-export default function EditProfileScreen({ navigation }) {
+export default function EditProfileScreen() {
   const form = useProfileForm();
-  usePreventRemove(form.edited && !form.saved, async ({ data }) => {
-    if (await confirm(DISCARD)) navigation.dispatch(data.action);
-  });
-  useEffect(() => {
-    if (form.saved) navigation.goBack();
-  }, [form.saved, navigation]);
+  useFormExit({ edited: form.edited, done: form.saved });
 
   return (
     <Screen sky>

@@ -5,6 +5,7 @@ import Pitch from '../components/account/Pitch';
 import Slide from '../components/account/Slide';
 import Stage from '../components/account/Stage';
 import Button from '../components/Button';
+import Problem from '../components/Problem';
 import Text from '../components/Text';
 import { FixedTheme } from '../hooks/useTheme';
 import { signIn } from '../services/signIn';
@@ -30,11 +31,7 @@ function Invitation() {
     <Stage
       actions={
         <>
-          {notice && (
-            <Text role="alert" variant="label" tone="danger" centred>
-              {notice}
-            </Text>
-          )}
+          <Problem centred>{notice}</Problem>
           <Button title="Continue" busy={signingIn} onPress={signIn} />
           <Text variant="caption" tone="faint" centred>
             Sign in or create an account. No password needed.

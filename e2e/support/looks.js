@@ -6,7 +6,7 @@ const nextFrames = (page) =>
   page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
 
 /** Runs `visit(scheme)` with the system in dark mode and then in light. The app's theme must be left on System. */
-export async function inBothThemes(page, visit) {
+async function inBothThemes(page, visit) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await nextFrames(page);
@@ -33,9 +33,38 @@ function smallTargets() {
     .map((control) => `${control.ariaLabel ?? control.textContent}: ${control.offsetWidth}×${control.offsetHeight}`);
 }
 
-/** Fails on a target under 44 points, and on anything that axe rates serious or critical in either theme. */
+/** Runs in the page. Names the words and controls that stick out of the window or of the box that holds them. */
+function overflowing() {
+  const slidesSideways = (element) =>
+    Boolean(element) &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || slidesSideways(element.parentElement));
+  const sticksOut = (element) => {
+    const { left, right } = element.getBoundingClientRect();
+    const holder = element.parentElement.getBoundingClientRect();
+    // A round button may hang into its card's padding.
+    const slack = element.matches('[dir]') ? 1 : 12;
+    return left < Math.max(-1, holder.left - slack) || right > Math.min(innerWidth + 1, holder.right + slack);
+  };
+  return [...document.querySelectorAll('div[dir], h1, h2, button, input, textarea')]
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true], .maplibregl-map'))
+    .filter((element) => sticksOut(element) && !slidesSideways(element))
+    .map((element) => element.ariaLabel ?? element.textContent);
+}
+
+/** Sets the browser's text size, as a multiple of the usual one. The app takes it up when it next loads. */
+export async function setTextSize(page, times) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * times } });
+}
+
+export async function expectToFit(page, name = page.url()) {
+  expect.soft(await page.evaluate(overflowing), `too wide on ${name}`).toEqual([]);
+}
+
+/** Fails on a target under 44 points, on anything too wide for its place, and on anything that axe rates serious or critical in either theme. */
 export async function expectAccessible(page, name = page.url()) {
   expect.soft(await page.evaluate(smallTargets), `small targets on ${name}`).toEqual([]);
+  await expectToFit(page, name);
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   await inBothThemes(page, async (scheme) => {
     const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));

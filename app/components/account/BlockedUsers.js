@@ -7,8 +7,8 @@ import Avatar from '../Avatar';
 import Button from '../Button';
 import ErrorState from '../ErrorState';
 import LoadingState from '../LoadingState';
+import Row from '../Row';
 import Text from '../Text';
-import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
 
 function BlockedUser({ userId, handle }) {
@@ -22,7 +22,7 @@ function BlockedUser({ userId, handle }) {
     },
   });
   return (
-    <SettingsRow picture={<Avatar handle={handle} size={36} />} title={`@${handle}`}>
+    <Row picture={<Avatar handle={handle} size={36} />} title={`@${handle}`}>
       <Button
         compact
         kind="secondary"
@@ -31,7 +31,7 @@ function BlockedUser({ userId, handle }) {
         busy={unblocking.isPending}
         onPress={() => unblocking.mutate()}
       />
-    </SettingsRow>
+    </Row>
   );
 }
 

@@ -2,7 +2,7 @@ import { BIO_LENGTH } from '@hereabouts/core/limits';
 import { useTheme } from '../../hooks/useTheme';
 import Button from '../Button';
 import Card from '../Card';
-import Text from '../Text';
+import Problem from '../Problem';
 import TextField from '../TextField';
 import AvatarPicker from './AvatarPicker';
 
@@ -34,11 +34,7 @@ export default function ProfileForm({ form: { values, errors, busy, change, subm
         value={values.bio}
         onChangeText={(bio) => change({ bio })}
       />
-      {errors.form && (
-        <Text role="alert" variant="label" tone="danger" centred>
-          {errors.form}
-        </Text>
-      )}
+      <Problem centred>{errors.form}</Problem>
       <Button title={errors.form ? 'Retry' : action} busy={busy} onPress={submit} />
       {children}
     </Card>

@@ -9,7 +9,7 @@ import { usePosition } from '../../stores/position';
 import { useSession } from '../../stores/session';
 import Avatar from '../Avatar';
 import Button from '../Button';
-import SettingsRow from './SettingsRow';
+import Row from '../Row';
 import SettingsSection from './SettingsSection';
 
 const explain = ({ code, details, message }) =>
@@ -40,7 +40,7 @@ export default function ProfileSettings() {
   if (!user) return null;
   return (
     <SettingsSection title="Profile">
-      <SettingsRow
+      <Row
         picture={<Avatar handle={user.handle} url={user.avatarUrl} size={44} />}
         title={`@${user.handle}`}
         hint="Photo, handle and bio"
@@ -53,10 +53,10 @@ export default function ProfileSettings() {
           disabled={suspended}
           onPress={() => navigation.navigate('EditProfile')}
         />
-      </SettingsRow>
-      <SettingsRow title={user.homeCity || 'No home city yet'} hint="Home city, for your leaderboard and streak">
+      </Row>
+      <Row title={user.homeCity || 'No home city yet'} hint="Home city, for your leaderboard and streak">
         <Button compact kind="secondary" title="Move" label="Move home city" busy={moving.isPending} onPress={move} />
-      </SettingsRow>
+      </Row>
     </SettingsSection>
   );
 }

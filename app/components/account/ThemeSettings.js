@@ -1,36 +1,17 @@
-import { View } from 'react-native';
-import { makeStyles } from '../../hooks/useTheme';
 import { useSettings } from '../../stores/settings';
-import Chip from '../Chip';
+import ChipTabs from '../ChipTabs';
 import SettingsSection from './SettingsSection';
 
-const CHOICES = [
-  { theme: 'system', title: 'System', icon: 'contrast' },
-  { theme: 'light', title: 'Light', icon: 'sunny' },
-  { theme: 'dark', title: 'Dark', icon: 'moon' },
-];
+const TITLES = { system: 'System', light: 'Light', dark: 'Dark' };
+const ICONS = { system: 'contrast', light: 'sunny', dark: 'moon' };
+
+const choose = (theme) => useSettings.setState({ theme });
 
 export default function ThemeSettings() {
-  const styles = useStyles();
   const chosen = useSettings((settings) => settings.theme);
   return (
     <SettingsSection title="Theme">
-      <View role="radiogroup" aria-label="Theme" style={styles.pills}>
-        {CHOICES.map(({ theme, ...chip }) => (
-          <Chip
-            key={theme}
-            selected={theme === chosen}
-            onPress={() => useSettings.setState({ theme })}
-            style={styles.pill}
-            {...chip}
-          />
-        ))}
-      </View>
+      <ChipTabs label="Theme" options={TITLES} icons={ICONS} value={chosen} onChange={choose} />
     </SettingsSection>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
-  pill: { flexGrow: 1 },
-}));

@@ -1,6 +1,9 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../../hooks/useTheme';
+import { BAR_GROWTH } from '../../constants/theme';
+import { useKeyboardUp } from '../../hooks/useKeyboardUp';
+import { MostGrowth, makeStyles } from '../../hooks/useTheme';
 import { standAt } from '../../services/position';
 import { useNetwork } from '../../stores/network';
 import { usePosition } from '../../stores/position';
@@ -38,33 +41,41 @@ export default function Banners({ children }) {
   const demo = useSite((site) => site.demo !== null);
   const pretending = usePosition((state) => state.pretend !== null);
   const shown = member && (suspended || offline || demo || pretending);
+  const keyboardUp = useKeyboardUp();
+  // The banners cover the top inset and the keyboard the bottom one, so screens need not keep clear of them again.
+  const left = useMemo(
+    () => ({ ...insets, ...(shown && { top: 0 }), ...(keyboardUp && { bottom: 0 }) }),
+    [insets, shown, keyboardUp],
+  );
 
   return (
     <>
-      {shown && (
-        <View style={[styles.banners, { paddingTop: insets.top + 6 }]}>
-          {demo && (
-            <Text variant="caption" tone="accentText" centred>
-              Demo: the crowd and your position are simulated
-            </Text>
-          )}
-          {pretending && !demo && (
-            <Banner icon="walk" title="Simulated position">
-              <Button compact kind="plain" title="Stop" label="Use my real position" onPress={() => standAt(null)} />
-            </Banner>
-          )}
-          {offline && <Banner icon="cloud-offline" title="Offline" message="Showing what was last loaded." />}
-          {suspended && (
-            <Banner
-              icon="hand-left"
-              tone="danger"
-              title="Your account is suspended"
-              message="You can read, but not post, check in or send."
-            />
-          )}
-        </View>
-      )}
-      <SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+      <MostGrowth value={BAR_GROWTH}>
+        {shown && (
+          <View style={[styles.banners, { paddingTop: insets.top + 6 }]}>
+            {demo && (
+              <Text variant="caption" tone="accentText" centred>
+                Demo: the crowd and your position are simulated
+              </Text>
+            )}
+            {pretending && !demo && (
+              <Banner icon="walk" title="Simulated position">
+                <Button compact kind="plain" title="Stop" label="Use my real position" onPress={() => standAt(null)} />
+              </Banner>
+            )}
+            {offline && <Banner icon="cloud-offline" title="Offline" message="Showing what was last loaded." />}
+            {suspended && (
+              <Banner
+                icon="hand-left"
+                tone="danger"
+                title="Your account is suspended"
+                message="You can read, but not post, check in or send."
+              />
+            )}
+          </View>
+        )}
+      </MostGrowth>
+      <SafeAreaInsetsContext value={left}>{children}</SafeAreaInsetsContext>
     </>
   );
 }
@@ -88,5 +99,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     alignItems: 'baseline',
     columnGap: space.sm,
     paddingVertical: space.sm,
+    paddingRight: space.sm,
   },
 }));

@@ -7,6 +7,7 @@ import Button from '../Button';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
 import Text from '../Text';
+import Rise from './Rise';
 
 // iOS cannot present a picker or a second modal while one is closing, and an action often leads straight to one.
 function Layer({ label, onClose, children }) {
@@ -45,29 +46,32 @@ export default function Dialogs() {
   return (
     <Layer label={title ?? 'Actions'} onClose={dismiss}>
       <View onAccessibilityEscape={dismiss} style={[styles.scrim, kind === 'actions' && styles.low, clear]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
-        <ScrollView bounces={false} style={styles.panel} contentContainerStyle={styles.content}>
-          {title || message ? (
-            <View style={styles.words}>
-              {title ? (
-                <Text role="heading" variant={actions ? 'strong' : 'title'} centred>
-                  {title}
-                </Text>
-              ) : null}
-              {message ? (
-                <Text tone="secondary" centred>
-                  {message}
-                </Text>
-              ) : null}
-            </View>
-          ) : null}
-          {actions ? (
-            actions.map((action) => <Action key={action.label} action={action} onPress={() => close(action)} />)
-          ) : (
-            <Button kind={destructive ? 'danger' : 'primary'} title={confirmLabel} onPress={() => close(true)} />
-          )}
-          {cancelLabel && <Button kind="plain" title={cancelLabel} onPress={dismiss} />}
-        </ScrollView>
+        <Pressable aria-hidden accessible={false} tabIndex={null} onPress={dismiss} style={StyleSheet.absoluteFill} />
+        {/* A browser's focus lands here, and not on a button that a held Enter key would press. */}
+        <Rise tabIndex={-1} style={styles.panel}>
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            {title || message ? (
+              <View style={styles.words}>
+                {title ? (
+                  <Text role="heading" variant={actions ? 'strong' : 'title'} centred>
+                    {title}
+                  </Text>
+                ) : null}
+                {message ? (
+                  <Text tone="secondary" centred>
+                    {message}
+                  </Text>
+                ) : null}
+              </View>
+            ) : null}
+            {actions ? (
+              actions.map((action, index) => <Action key={index} action={action} onPress={() => close(action)} />)
+            ) : (
+              <Button kind={destructive ? 'danger' : 'primary'} title={confirmLabel} onPress={() => close(true)} />
+            )}
+            {cancelLabel && <Button kind="plain" title={cancelLabel} onPress={dismiss} />}
+          </ScrollView>
+        </Rise>
       </View>
     </Layer>
   );
@@ -83,7 +87,7 @@ const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
   },
   low: { justifyContent: 'flex-end' },
   panel: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 420,
     borderRadius: radius.xl,
@@ -91,6 +95,9 @@ const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
+    overflow: 'hidden',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   content: { gap: 6, padding: space.lg, paddingBottom: space.sm },
   words: { gap: 6, padding: space.sm, paddingBottom: space.md },

@@ -4,6 +4,7 @@ import { useTabBarSpace } from '../../hooks/useTabBarSpace';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { useDialogs } from '../../stores/dialogs';
 import Text from '../Text';
+import Rise from './Rise';
 
 const readingTime = (message) => Math.max(3500, message.length * 70);
 
@@ -23,11 +24,11 @@ export default function Toast() {
   return (
     <View role="status" style={[styles.place, { bottom }]}>
       {notice && (
-        <View style={styles.toast}>
+        <Rise key={notice.message} style={styles.toast}>
           <Text variant="label" tone="onToast" centred>
             {notice.message}
           </Text>
-        </View>
+        </Rise>
       )}
     </View>
   );
@@ -36,6 +37,7 @@ export default function Toast() {
 const useStyles = makeStyles(({ colors, radius, shadows, space }) => ({
   place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
   toast: {
+    maxWidth: '100%',
     paddingHorizontal: 20,
     paddingVertical: space.md,
     borderRadius: radius.lg,

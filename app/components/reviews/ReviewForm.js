@@ -8,6 +8,7 @@ import { removeReview, submitReview } from '../../services/reviews';
 import { useSession } from '../../stores/session';
 import Button from '../Button';
 import Card from '../Card';
+import Problem from '../Problem';
 import ScrollBody from '../ScrollBody';
 import Text from '../Text';
 import TextField from '../TextField';
@@ -44,9 +45,13 @@ export default function ReviewForm({ placeId, mine }) {
     <ScrollBody>
       <Card style={styles.rating}>
         <Stars value={stars} onChange={setStars} />
-        <Text role={unrated ? 'alert' : undefined} variant="label" tone={unrated ? 'danger' : 'secondary'}>
-          {unrated ? 'Choose 1 to 5 stars' : VERDICTS[stars]}
-        </Text>
+        {unrated ? (
+          <Problem centred>Choose 1 to 5 stars</Problem>
+        ) : (
+          <Text variant="label" tone="secondary" centred>
+            {VERDICTS[stars]}
+          </Text>
+        )}
       </Card>
       <Card>
         <TextField
@@ -60,11 +65,7 @@ export default function ReviewForm({ placeId, mine }) {
           inputStyle={styles.text}
         />
       </Card>
-      {saving.error && (
-        <Text role="alert" tone="danger" centred>
-          {saving.error.message}
-        </Text>
-      )}
+      <Problem centred>{saving.error?.message}</Problem>
       <Button
         title={saving.error ? 'Retry' : 'Save review'}
         busy={saving.isPending}
