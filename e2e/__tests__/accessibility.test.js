@@ -51,7 +51,7 @@ test('all 14 screens have nothing serious for axe and no small target, in light 
     ['map', '/map', 'OpenStreetMap'],
     ['place', `/places/${cafe.id}`, 'Good coffee'],
     ['check-in', `/places/${cafe.id}/check-in`, cafe.name],
-    ['chats', '/chats', 'Old Market'],
+    ['chats', '/chats', '1 member'],
     ['room', `/chats/${cafe.cell}`, 'מישהו בסביבה?'],
     ['compose', '/compose', 'This area'],
     ['feed', '/feed', 'قهوة ممتازة هنا'],

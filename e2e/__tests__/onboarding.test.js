@@ -30,7 +30,7 @@ test.describe('on a new server', () => {
     await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Explore');
     await expect(page.getByText('Nothing trending here yet — be the first to check in')).toBeVisible();
     await openTab(page, 'Chats');
-    await expect(page.getByRole('button', { name: /^Old Market/ }).first()).toBeVisible();
+    await expect(page.getByRole('button', { name: /your area$/ })).toBeVisible();
   });
 });
 
