@@ -50,13 +50,13 @@ export async function firstSendId(db, { chatId, senderId, clientId }) {
 export const hasId = (id) => sql`(id = ${id} and expires_at = ${messageExpiry(timeOfId(id)) || 0})`;
 
 /**
- * A room's newest messages that the viewer may see. The limit is a subquery to hide it from the planner, which then
- * walks the index and stops early. A new partition has no statistics, and it would otherwise sort the whole room.
+ * A room's newest messages that the viewer may see. A new partition has no statistics, so the planner expects a row or
+ * two and would sort the whole room. With the filter and the limit hidden from it, it walks the index and stops early.
  */
 export const newestIn = (chatId, { viewerId, now, limit, where = sql`true` }) => sql`
   select * from messages
   where chat_id = ${chatId} and id >= ${firstIdAt(now - LIFETIME + 1)} and ${where}
-    and ${visibleTo(viewerId, now, { table: 'messages', author: 'senderId' })}
+    and case when ${visibleTo(viewerId, now, { table: 'messages', author: 'senderId' })} then true end
   order by id desc limit (select ${limit}::int)`;
 
 /** The same as whole messages, oldest first, with the sender's present name and picture. */
