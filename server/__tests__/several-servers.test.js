@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { SEND_BURST } from '@hereabouts/core/limits';
+import { CLOSE_CODES } from '@hereabouts/core/wire/frames';
 import { createClient, until } from '../testing/client.js';
 import { LONG_ROUND, SQUARE, SQUARE_CELL, followRoom, populate, wholeRoom } from '../testing/faults.js';
 import { picture } from '../testing/pictures.js';
@@ -88,6 +89,21 @@ describe('two servers on PostgreSQL and Redis', { skip: skipWithout('postgres', 
     const sockets = [await on(person, 0).socket(ROOM), await on(person, 1).socket(ROOM)];
     for (let n = 0; n < SEND_BURST * 2; n++) sockets[n % 2].send({ type: 'send', text: 'again' });
     assert.ok(await until(() => sockets.flatMap(({ frames }) => frames).find(({ code }) => code === 'rate_limited')));
+  });
+
+  test('a server whose link to Redis hangs sends its sockets away, and reads but does not write', async () => {
+    const [ann, bob] = [on(people.pop(), 0), people.pop()];
+    const socket = await ann.socket(ROOM);
+    redis.signal('SIGSTOP');
+    try {
+      assert.equal(await socket.closed, CLOSE_CODES.resync);
+      const [write, read] = await Promise.all([ann.post('/blocks', { userId: bob.id }), ann.get('/blocks')]);
+      assert.deepEqual([write.status, write.body.code, read.body], [503, 'unavailable', { blocks: [] }]);
+    } finally {
+      redis.signal('SIGCONT');
+    }
+    await healthy();
+    assert.ok((await ann.post('/blocks', { userId: bob.id })).status < 300);
   });
 
   /** People on both servers talk before, during and after a fault, and must all end with exactly the stored room. */

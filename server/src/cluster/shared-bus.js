@@ -3,13 +3,16 @@ import { SECOND } from '@hereabouts/core/time';
 import { createLocalBus } from './bus.js';
 
 const BEAT_EVERY = SECOND;
-const SILENT_BEATS = 4;
+// A server that is cut off must know it, and stop writing, before the others make their one allowance for its silence.
+const UNECHOED_BEATS = 3;
+const SILENT_BEATS = 5;
 const ACK_PATIENCE = 2 * SECOND;
 
 /**
  * The bus for servers that share Redis. Redis's pub/sub stores nothing, so each way of losing an event ends in `gap`:
  *
- * - This server's own link drops: it is not `connected` until the link is back, and then it raises `gap`.
+ * - This server's own link drops, or its packets stop coming back to it: it is not `connected` until they do again, and
+ *   raises `gap` at both ends of that time.
  * - Another server could not publish: it numbers its packets, and the next one to arrive shows the hole.
  * - Another server died between a commit and its event: its beats stop without a goodbye.
  */
@@ -24,10 +27,17 @@ export async function createSharedBus({ config, log, onClose }, publisher, subsc
   let queue = [];
   let flushed;
   let lastAsk = 0;
+  let unechoedBeats = 0;
 
   function raiseGap(why) {
     log.warn({ why }, 'events may have been lost, so caches are dropped and clients fetch again');
     local.publish('gap');
+  }
+
+  function setConnected(connected) {
+    if (bus.connected === connected) return;
+    bus.connected = connected;
+    raiseGap(`the link to Redis is ${connected ? 'back' : 'down'}`);
   }
 
   /** Everything said in one turn of the event loop goes as one packet. Resolves with how many servers received it. */
@@ -44,7 +54,10 @@ export async function createSharedBus({ config, log, onClose }, publisher, subsc
   }
 
   function hear({ from, number, items }) {
-    if (from === self) return;
+    if (from === self) {
+      unechoedBeats = 0;
+      return setConnected(true);
+    }
     const known = peers.get(from);
     peers.set(from, { number, silentBeats: 0 });
     if (known && number !== known.number + 1) raiseGap("a packet of another server's is missing");
@@ -71,7 +84,7 @@ export async function createSharedBus({ config, log, onClose }, publisher, subsc
   }
 
   const bus = {
-    connected: false,
+    connected: true,
     on: local.on,
     publish(topic, payload) {
       say({ topic, payload });
@@ -80,35 +93,33 @@ export async function createSharedBus({ config, log, onClose }, publisher, subsc
     enforce: (topic, payload) => Promise.all([enforceElsewhere(topic, payload), local.enforce(topic, payload)]),
   };
 
-  async function subscribe() {
-    await subscriber.subscribe(channel);
-    bus.connected = true;
-  }
-
   function beat() {
     say({});
-    if (!bus.connected) return;
     // A link that died without a word only fails when it is used.
     subscriber.ping().catch((err) => log.debug({ err }, 'Redis did not answer a ping'));
+    if (++unechoedBeats === UNECHOED_BEATS) setConnected(false);
+    if (!bus.connected) return;
     // A silent server is remembered, so that its numbers are still checked if it comes back.
     for (const peer of peers.values())
       if (++peer.silentBeats === SILENT_BEATS) raiseGap('another server has gone silent');
   }
 
   subscriber.on('message', (_, packet) => hear(JSON.parse(packet)));
-  subscriber.on('close', () => (bus.connected = false));
+  const onLinkLost = () => setConnected(false);
+  subscriber.on('close', onLinkLost);
   subscriber.on('ready', () =>
-    subscribe().then(
-      () => raiseGap('the link to Redis was down'),
+    subscriber.subscribe(channel).then(
+      () => say({}),
       (err) => log.debug({ err }, 'the link to Redis dropped again'),
     ),
   );
-  await subscribe();
+  await subscriber.subscribe(channel);
   await say({});
 
   const beating = setInterval(beat, BEAT_EVERY);
   onClose(() => {
     clearInterval(beating);
+    subscriber.off('close', onLinkLost);
     return say({ leaving: true });
   });
   return bus;

@@ -4,6 +4,7 @@ import { accountRoutes } from '../accounts/routes.js';
 import { signInRoutes } from '../accounts/sign-in/routes.js';
 import { chatRoutes } from '../chat/routes.js';
 import { checkinRoutes } from '../checkins/routes.js';
+import { guardWrites } from '../cluster/write-guard.js';
 import { notFound } from '../errors.js';
 import { importRoutes } from '../importer/routes.js';
 import { liveRoutes } from '../live/routes.js';
@@ -77,6 +78,7 @@ export async function buildApp(site) {
   secureTransport(app, config);
   useEndpoints(app, site);
   useMetrics(app, site);
+  guardWrites(app, site);
   for (const routes of FEATURES) app.register(async (scope) => routes(scope, site));
   await app.ready();
   return app;

@@ -111,7 +111,7 @@ describe('through Redis', { skip: skipWithout('redis-server') }, () => {
     assert.deepEqual(heard, ['a', 'b', 'done']);
   });
 
-  test('while Redis is away nothing is cached and limits still hold; then both hear of the gap', async () => {
+  test('while Redis is away nothing is cached and limits still hold; both hear of a gap as it goes and as it returns', async () => {
     const gaps = new Set();
     [one, two].forEach((server) => server.bus.on('gap', () => gaps.add(server)));
     const cache = createCache(two.bus, 'test', 10);
@@ -123,6 +123,8 @@ describe('through Redis', { skip: skipWithout('redis-server') }, () => {
     const limit = { burst: 1, interval: 1000 };
     assert.deepEqual([await one.limiter.take('away', limit), await one.limiter.take('away', limit)], [0, 1000]);
 
+    await until(() => gaps.size === 2);
+    gaps.clear();
     await redis.start();
     await until(() => gaps.size === 2);
     assert.equal(await cache.get('key', async () => 'newer'), 'newer');
