@@ -109,6 +109,7 @@ module.exports = {
       { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY },
     ],
     './plugins/withCrashlytics',
+    './plugins/withLeftToRight',
     './plugins/withNotificationIcon',
   ],
 };

@@ -25,7 +25,7 @@ const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
   target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
   pill: {
     minHeight: 36,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     paddingVertical: space.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
@@ -34,7 +34,7 @@ const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: space.xs,
   },
   floating: { backgroundColor: colors.bar, boxShadow: shadows.card },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },

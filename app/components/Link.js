@@ -4,13 +4,18 @@ import Tappable from './Tappable';
 import Text from './Text';
 
 /** Opens a page outside the app. */
-export default function Link({ title, url }) {
+export default function Link({ title, hint, url }) {
   const styles = useStyles();
   return (
-    <Tappable role="link" label={title} onPress={() => Linking.openURL(url)} style={styles.link}>
+    <Tappable role="link" onPress={() => Linking.openURL(url)} style={styles.link}>
       <Text variant="label" tone="accentText">
         {title}
       </Text>
+      {hint ? (
+        <Text variant="caption" tone="faint">
+          {hint}
+        </Text>
+      ) : null}
     </Tappable>
   );
 }

@@ -1,8 +1,10 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useBottomSpace } from '../hooks/useBottomSpace';
 import { useTheme } from '../hooks/useTheme';
+import { toast } from '../stores/dialogs';
 import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
@@ -17,15 +19,22 @@ function Gap() {
  * Draws `items` from a `useQuery` or `useInfiniteQuery` result, with its loading, empty and failed states, pull to
  * refresh and further pages. `empty` holds an EmptyState's props. Other props go to FlashList.
  */
-export default function PagedList({ query, items, empty, onSky, ...list }) {
+export default function PagedList({ query, items, empty, onSky, ref, ...list }) {
   const { space } = useTheme();
   const paddingBottom = useBottomSpace() + space.lg;
   const [pulled, setPulled] = useState(false);
 
-  const refresh = () => {
+  const flashList = useRef(null);
+  useImperativeHandle(ref, () => flashList.current);
+  useScrollToTop(flashList);
+
+  async function refresh() {
     setPulled(true);
-    query.refetch().finally(() => setPulled(false));
-  };
+    const { error } = await query.refetch();
+    setPulled(false);
+    // An empty list shows its own failure. A full one would seem to have been refreshed.
+    if (error && items.length > 0) toast(error.message);
+  }
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
   };
@@ -42,6 +51,7 @@ export default function PagedList({ query, items, empty, onSky, ...list }) {
 
   return (
     <FlashList
+      ref={flashList}
       data={items}
       keyExtractor={byId}
       // A new first item should push the rest down, not hide above the top edge.

@@ -9,7 +9,7 @@ export default function Row({ picture, title, hint, children }) {
     <View style={styles.row}>
       {picture}
       <View style={styles.words}>
-        <Text variant="strong" style={styles.title}>
+        <Text variant="strong" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         {hint ? (
@@ -24,7 +24,14 @@ export default function Row({ picture, title, hint, children }) {
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
-  row: { minHeight: size.target, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
-  words: { flexGrow: 1, flexBasis: '45%', gap: 2 },
+  row: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: space.md,
+  },
+  words: { flexGrow: 1, flexBasis: '42%', gap: 2 },
   title: { textAlign: 'left' },
 }));

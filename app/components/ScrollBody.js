@@ -8,6 +8,8 @@ export default function ScrollBody({ contentStyle, ...rest }) {
   const paddingBottom = useBottomSpace() + space.lg;
   return (
     <ScrollView
+      // The frame makes room for the keyboard. Only this has iOS scroll the focused field into what is left.
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[{ flexGrow: 1, padding: space.lg, gap: space.lg, paddingBottom }, contentStyle]}
       {...rest}

@@ -1,6 +1,6 @@
 import { characterCount } from '@hereabouts/core/text';
 import { useContext, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { MostGrowth, makeStyles, useTheme } from '../hooks/useTheme';
 import { grown } from '../utils/grown';
 import Problem from './Problem';
@@ -77,7 +77,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  tall: { minHeight: 104, textAlignVertical: 'top' },
+  tall: { minHeight: 104, textAlignVertical: 'top', ...Platform.select({ web: { fieldSizing: 'content' } }) },
   focused: { borderColor: colors.accentText },
   wrong: { borderColor: colors.danger },
   notes: { flexDirection: 'row', gap: space.md },

@@ -21,7 +21,8 @@ const lightColors = {
   dangerTint: 'rgba(198,40,40,0.1)',
   success: '#15703A',
   streak: '#C2410C',
-  star: '#A15C00',
+  // For icons only, which need a contrast of 3.
+  star: '#C47400',
   toast: '#1C212A',
   onToast: '#FFFFFF',
 };

@@ -22,7 +22,10 @@ import { navigationRef, openWaitingRoute } from './navigationRef';
 import Tabs from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
-const documentTitle = { formatter: () => APP_NAME };
+const documentTitle = {
+  formatter: (_, route) =>
+    route ? `${route.name.replace(/\B[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`)} · ${APP_NAME}` : APP_NAME,
+};
 let shownRoute;
 
 // A browser's Back button, or a notification, can take away the screen that a question was about.

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { shrug } from './storage';
 
 const KEY = 'device:clock';
 const readings = () => ({ wall: Date.now(), uptime: performance.now() });
@@ -19,13 +20,11 @@ export function now() {
 /** Takes a time that the server has just sent. */
 export function observe(serverTime) {
   anchor = { server: serverTime, ...readings() };
-  AsyncStorage.setItem(KEY, JSON.stringify({ server: serverTime, wall: anchor.wall })).catch((error) =>
-    console.warn(`The clock's correction was not saved: ${error.name}`),
-  );
+  AsyncStorage.setItem(KEY, JSON.stringify({ server: serverTime, wall: anchor.wall })).catch(shrug);
 }
 
 /** Brings back the last run's correction, for a start without a network. */
 export async function restoreClock() {
-  const saved = JSON.parse(await AsyncStorage.getItem(KEY));
+  const saved = await AsyncStorage.getItem(KEY).then(JSON.parse).catch(shrug);
   anchor = saved && { ...saved, uptime: performance.now() };
 }

@@ -5,7 +5,7 @@ const cleaners = new Set();
 let open = true;
 
 // A full or damaged store costs only the cache, so it must not take a screen down.
-const shrug = (error) => {
+export const shrug = (error) => {
   console.warn(`Device storage failed: ${error.name}`);
   return null;
 };

@@ -72,6 +72,7 @@ export default function ComposeScreen({ navigation, route }) {
           <TextField
             multiline
             label="What's happening here?"
+            placeholder="A tip, a view, a queue worth knowing about"
             value={text}
             onChangeText={(typed) => change({ text: typed })}
             limit={POST_LENGTH}

@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import Button from '../components/Button';
 import Header from '../components/Header';
@@ -17,12 +17,12 @@ export default function FeedScreen() {
   const navigation = useNavigation();
   const list = useRef(null);
   const located = usePosition((position) => viewCell(position) !== null);
+  const guessedCity = usePosition(({ cell, lastCell, city }) => !cell && !lastCell && city?.name);
   const offline = useNetwork((network) => network.offline);
   const unsent = postOutbox.useEntries(({ entries }) => entries.length);
   // Offline there may never be a cell, and the request is what turns the spinner into Retry.
   const { query, posts, time } = usePosts({ ...feedList, enabled: located || offline });
   useFreshOnFocus(feedList.queryKey);
-  useScrollToTop(list);
 
   useEffect(() => {
     if (unsent > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -33,7 +33,7 @@ export default function FeedScreen() {
     <Screen sky>
       <Header
         title="Feed"
-        subtitle="Posts within 3 km"
+        subtitle={guessedCity ? `Central ${guessedCity}` : 'Posts within 3 km'}
         right={<Button compact icon="add" title="New post" onPress={compose} />}
       />
       <PagedList
@@ -42,6 +42,7 @@ export default function FeedScreen() {
         query={query}
         items={posts}
         renderItem={({ item }) => <PostCard post={item} time={time} />}
+        getItemType={({ mediaType }) => mediaType}
         ListHeaderComponent={UnsentPosts}
         empty={{
           emoji: '🌱',

@@ -4,10 +4,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import ChipTabs from '../components/ChipTabs';
 import Header from '../components/Header';
+import Icon from '../components/Icon';
 import PagedList from '../components/PagedList';
 import RankRow from '../components/profile/RankRow';
 import Screen from '../components/Screen';
 import Text from '../components/Text';
+import { BAR_GROWTH } from '../constants/theme';
 import { useFreshOnFocus } from '../hooks/useFreshOnFocus';
 import { makeStyles } from '../hooks/useTheme';
 import { LEADERBOARD_KEY, leaderboardQuery } from '../services/progress';
@@ -30,7 +32,10 @@ export default function LeaderboardScreen() {
 
   return (
     <Screen sky>
-      <Header title="Leaderboard" subtitle={city}>
+      <Header
+        title="Leaderboard"
+        subtitle={[city, period === 'weekly' && 'Resets on Monday'].filter(Boolean).join(' · ') || 'Since the start'}
+      >
         <ChipTabs label="Period" options={PERIODS} value={period} onChange={setPeriod} />
       </Header>
       <PagedList
@@ -43,9 +48,12 @@ export default function LeaderboardScreen() {
         ListHeaderComponent={
           <View style={styles.head}>
             {ownRow && <RankRow own entry={{ ...user, ...me }} />}
-            <Text variant="caption" centred>
-              Your total is live. Other people's lag by an hour or two, so that points never show where someone is.
-            </Text>
+            <View style={styles.note}>
+              <Icon name="shield-checkmark" size={18} tone="accentText" />
+              <Text variant="caption" tone="secondary" maxFontSizeMultiplier={BAR_GROWTH} style={styles.words}>
+                Your total is live. Others run an hour or two behind, so points never give away where someone is.
+              </Text>
+            </View>
           </View>
         }
         empty={{
@@ -58,4 +66,16 @@ export default function LeaderboardScreen() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ head: { gap: space.md, marginBottom: space.md } }));
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  head: { gap: space.md, marginBottom: space.md },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.page,
+  },
+  words: { flex: 1 },
+}));

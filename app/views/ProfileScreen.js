@@ -26,6 +26,7 @@ export default function ProfileScreen({ navigation }) {
   const reviews = usePages(myReviewList);
   useFreshOnFocus(PROFILE_KEY);
   useFreshOnFocus(myPostList.queryKey);
+  useFreshOnFocus(myReviewList.queryKey);
 
   const lists = {
     posts: {
@@ -51,7 +52,10 @@ export default function ProfileScreen({ navigation }) {
 
   const list = lists[shown];
   // A pull refreshes the whole page, not only the list at its foot.
-  const refetch = () => Promise.all([list.query.refetch(), queryClient.refetchQueries({ queryKey: PROFILE_KEY })]);
+  function refetch() {
+    queryClient.refetchQueries({ queryKey: PROFILE_KEY });
+    return list.query.refetch();
+  }
 
   return (
     <Screen sky>

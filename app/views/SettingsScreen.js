@@ -1,3 +1,5 @@
+import { APP_NAME } from '@hereabouts/core/product';
+import Constants from 'expo-constants';
 import AccountSettings from '../components/account/AccountSettings';
 import BlockedUsers from '../components/account/BlockedUsers';
 import Credits from '../components/account/Credits';
@@ -7,6 +9,7 @@ import ThemeSettings from '../components/account/ThemeSettings';
 import Header from '../components/Header';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
+import Text from '../components/Text';
 
 export default function SettingsScreen() {
   return (
@@ -19,6 +22,7 @@ export default function SettingsScreen() {
         <BlockedUsers />
         <AccountSettings />
         <Credits />
+        <Text variant="caption" centred>{`${APP_NAME} ${Constants.expoConfig.version}`}</Text>
       </ScrollBody>
     </Screen>
   );

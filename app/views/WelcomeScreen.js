@@ -34,7 +34,7 @@ function Invitation() {
           <Problem centred>{notice}</Problem>
           <Button title="Continue" busy={signingIn} onPress={signIn} />
           <Text variant="caption" tone="faint" centred>
-            Sign in or create an account. No password needed.
+            Sign in or sign up. No password needed.
           </Text>
           <LegalLinks />
         </>

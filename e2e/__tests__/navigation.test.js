@@ -33,3 +33,25 @@ test('an address that names no screen opens Explore', async ({ openApp }) => {
   const { page } = await openApp({ path: '/no/such/screen' });
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Explore');
 });
+
+test('the keyboard works switches and dialogs, and a dialog goes with its screen', async ({ openApp }) => {
+  const { page } = await openApp({ path: '/profile' });
+  const [dialog, signOut] = [page.getByRole('dialog'), page.getByRole('button', { name: 'Sign out' }).first()];
+  await page.getByRole('button', { name: 'Settings' }).press('Enter');
+  await expect(page).toHaveTitle(/^Settings/);
+  await page.getByRole('switch', { name: 'Badges' }).press('Space');
+  await expect(page.getByRole('switch', { name: 'Badges' })).not.toBeChecked();
+
+  await signOut.press('Enter');
+  await expect(dialog.locator(':focus')).toContainText('Sign out?');
+  await page.keyboard.press('Tab');
+  await expect(dialog.getByRole('button', { name: 'Sign out' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(dialog).toBeHidden();
+  await expect(signOut).toBeFocused();
+
+  await signOut.press('Enter');
+  await expect(dialog).toBeVisible();
+  await page.goBack();
+  await expect(dialog).toBeHidden();
+});

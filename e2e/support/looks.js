@@ -61,7 +61,7 @@ export async function expectToFit(page, name = page.url()) {
   expect.soft(await page.evaluate(overflowing), `too wide on ${name}`).toEqual([]);
 }
 
-/** Fails on a target under 44 points, on anything too wide for its place, and on anything that axe rates serious or critical in either theme. */
+/** Fails on a target under 44 points, on anything too wide, and on what axe rates serious or worse in either theme. */
 export async function expectAccessible(page, name = page.url()) {
   expect.soft(await page.evaluate(smallTargets), `small targets on ${name}`).toEqual([]);
   await expectToFit(page, name);

@@ -44,7 +44,7 @@ export default function Pitch() {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
+        onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / (width || 1)))}
         style={styles.pager}
       >
         {width > 0 && SLIDES.map((slide) => <Slide key={slide.title} style={{ width }} {...slide} />)}

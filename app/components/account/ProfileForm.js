@@ -1,4 +1,5 @@
 import { BIO_LENGTH } from '@hereabouts/core/limits';
+import { useEffect, useRef } from 'react';
 import { useTheme } from '../../hooks/useTheme';
 import Button from '../Button';
 import Card from '../Card';
@@ -9,10 +10,17 @@ import AvatarPicker from './AvatarPicker';
 /** Draws a `useProfileForm`. `action` names its button, and `children` go beneath that. */
 export default function ProfileForm({ form: { values, errors, busy, change, submit }, action, children }) {
   const { space } = useTheme();
+  const handleField = useRef(null);
+  // On a small phone the field, and what is wrong with it, may have scrolled out of sight.
+  useEffect(() => {
+    if (errors.handle) handleField.current.focus();
+  }, [errors.handle]);
+
   return (
     <Card style={{ gap: space.lg }}>
       <AvatarPicker {...values} disabled={busy} onChange={change} />
       <TextField
+        ref={handleField}
         label="Handle"
         hint="3 to 20 letters, digits or underscores."
         error={errors.handle}

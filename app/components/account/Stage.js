@@ -1,28 +1,29 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { BAR_GROWTH } from '../../constants/theme';
+import { MostGrowth, makeStyles, useTheme } from '../../hooks/useTheme';
 import Gradient from '../Gradient';
 import Screen from '../Screen';
-import ScrollBody from '../ScrollBody';
 
-/** A full-screen step with no header: `children` take the room, and `actions` rest at the bottom. */
+/** A full-screen step with no header: `children` take the room and scroll, and `actions` stay at the bottom. */
 export default function Stage({ children, actions }) {
   const styles = useStyles();
   const { dark, space } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Screen>
+    <Screen style={{ paddingTop: top, paddingBottom: Math.max(bottom, space.md) }}>
       {dark && <Gradient name="hero" />}
-      <ScrollBody contentStyle={[styles.body, { paddingTop: top + space.lg }]}>
-        <View style={styles.middle}>{children}</View>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.middle}>
+        {children}
+      </ScrollView>
+      <MostGrowth value={BAR_GROWTH}>
         <View style={styles.actions}>{actions}</View>
-      </ScrollBody>
+      </MostGrowth>
     </Screen>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  body: { paddingHorizontal: 0 },
-  middle: { flexGrow: 1, justifyContent: 'center' },
-  actions: { gap: space.sm, paddingHorizontal: space.xl },
+  middle: { flexGrow: 1, justifyContent: 'center', paddingTop: space.lg },
+  actions: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.xl },
 }));

@@ -1,7 +1,8 @@
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { BAR_GROWTH } from '../../constants/theme';
+import { MostGrowth, makeStyles, useTheme } from '../../hooks/useTheme';
 import { useDialogs } from '../../stores/dialogs';
 import Button from '../Button';
 import Icon from '../Icon';
@@ -64,13 +65,18 @@ export default function Dialogs() {
                 ) : null}
               </View>
             ) : null}
-            {actions ? (
-              actions.map((action, index) => <Action key={index} action={action} onPress={() => close(action)} />)
-            ) : (
-              <Button kind={destructive ? 'danger' : 'primary'} title={confirmLabel} onPress={() => close(true)} />
-            )}
-            {cancelLabel && <Button kind="plain" title={cancelLabel} onPress={dismiss} />}
+            {actions?.map((action, index) => (
+              <Action key={index} action={action} onPress={() => close(action)} />
+            ))}
           </ScrollView>
+          <MostGrowth value={BAR_GROWTH}>
+            <View style={styles.answers}>
+              {!actions && (
+                <Button kind={destructive ? 'danger' : 'primary'} title={confirmLabel} onPress={() => close(true)} />
+              )}
+              {cancelLabel && <Button kind="plain" title={cancelLabel} onPress={dismiss} />}
+            </View>
+          </MostGrowth>
         </Rise>
       </View>
     </Layer>
@@ -99,7 +105,8 @@ const useStyles = makeStyles(({ colors, radius, shadows, size, space }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  content: { gap: 6, padding: space.lg, paddingBottom: space.sm },
+  content: { gap: 6, padding: space.lg, paddingBottom: 0 },
+  answers: { gap: 6, paddingHorizontal: space.lg, paddingTop: 6, paddingBottom: space.md },
   words: { gap: 6, padding: space.sm, paddingBottom: space.md },
   action: {
     minHeight: size.button,

@@ -1,8 +1,16 @@
+import { ApiError } from '../../services/api';
 import { startApp } from '../../services/startup';
+import { endSession } from '../../services/tokens';
 import { useSession } from '../../stores/session';
+import Button from '../Button';
 import ErrorState from '../ErrorState';
 import LoadingState from '../LoadingState';
 import Screen from '../Screen';
+
+function startOver() {
+  useSession.setState({ problem: null });
+  return endSession();
+}
 
 /** Shown until the app knows who is using it. */
 export default function Starting() {
@@ -10,6 +18,8 @@ export default function Starting() {
   return (
     <Screen style={{ justifyContent: 'center' }}>
       {problem ? <ErrorState error={problem} onRetry={startApp} /> : <LoadingState label="Starting" />}
+      {/* Android's keystore can lose the means to read the saved tokens, and then no retry helps. */}
+      {problem && !(problem instanceof ApiError) && <Button kind="plain" title="Sign in again" onPress={startOver} />}
     </Screen>
   );
 }

@@ -59,12 +59,14 @@ export default function DraftMedia() {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   remove: { position: 'absolute', top: space.sm, right: space.sm },
-  sources: { flexDirection: 'row', gap: space.sm },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   source: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
     alignItems: 'center',
     gap: 2,
     paddingVertical: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.md,
     backgroundColor: colors.tint,
   },

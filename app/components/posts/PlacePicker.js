@@ -10,14 +10,15 @@ import Button from '../Button';
 import ErrorState from '../ErrorState';
 import Icon from '../Icon';
 import LoadingState from '../LoadingState';
+import Row from '../Row';
 import Tappable from '../Tappable';
-import Text from '../Text';
 
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 12;
 
 function Choice({ icon, title, detail, selected, onPress }) {
   const styles = useStyles();
+  const tone = selected ? 'accentText' : 'faint';
   return (
     <Tappable
       role="radio"
@@ -27,14 +28,9 @@ function Choice({ icon, title, detail, selected, onPress }) {
       onPress={onPress}
       style={[styles.choice, selected && styles.selected]}
     >
-      <Icon name={icon} size={18} tone={selected ? 'accentText' : 'faint'} />
-      <Text variant="strong" numberOfLines={1} style={styles.title}>
-        {title}
-      </Text>
-      <Text variant="caption" tone="secondary">
-        {detail}
-      </Text>
-      <Icon name={selected ? 'checkmark-circle' : 'ellipse-outline'} tone={selected ? 'accentText' : 'faint'} />
+      <Row picture={<Icon name={icon} size={18} tone={tone} />} title={title} hint={detail}>
+        <Icon name={selected ? 'checkmark-circle' : 'ellipse-outline'} tone={tone} />
+      </Row>
     </Tappable>
   );
 }
@@ -73,16 +69,8 @@ export default function PlacePicker({ value, onChange }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+const useStyles = makeStyles(({ colors, radius, space }) => ({
   picker: { marginHorizontal: -space.sm },
-  choice: {
-    minHeight: size.target + space.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    borderRadius: radius.md,
-  },
+  choice: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.md },
   selected: { backgroundColor: colors.tint },
-  title: { flex: 1, textAlign: 'left' },
 }));

@@ -72,17 +72,25 @@ function PostCard({ post, time, atPlace }) {
   const styles = useStyles();
   const hidden = post.status === 'hidden';
   const mediaLabel = `${post.mediaType === 'video' ? 'Video' : 'Photo'} by ${post.handle}`;
+  const caption = (
+    <>
+      {post.pinned && (
+        <Text variant="caption" tone="accentText">
+          📌 Pinned ·{' '}
+        </Text>
+      )}
+      {postAgeWords(post, time)}
+    </>
+  );
   return (
     <Card role="article" style={[styles.card, !hidden && styles.withFoot]}>
       <Byline
         handle={post.handle}
         avatarUrl={post.avatarUrl}
-        caption={postAgeWords(post, time)}
+        caption={caption}
         menuLabel={`Options for the post by ${post.handle}`}
         onMenu={() => openMenu(post)}
-      >
-        {post.pinned && <Tag icon="pin" title="Pinned" style={styles.pin} />}
-      </Byline>
+      />
       <View style={[styles.content, { opacity: postOpacity(post, time) }]}>
         {post.text ? <Text variant="reading">{post.text}</Text> : null}
         {post.mediaUrl && !hidden ? (
@@ -106,7 +114,6 @@ export default memo(PostCard);
 const useStyles = makeStyles(({ size, space }) => ({
   card: { gap: space.md },
   withFoot: { paddingBottom: space.xs },
-  pin: { alignSelf: 'center' },
   content: { gap: space.md },
   foot: { marginTop: -space.sm, flexDirection: 'row', justifyContent: 'space-between', gap: space.lg },
   control: { minHeight: size.target, minWidth: size.target, flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -22,9 +22,14 @@ function Photo({ uri, label }) {
   );
 }
 
+// A player starts to fetch as soon as it is drawn, by default 20 seconds ahead: most of a video that nobody has played.
+function fetchLittle(player) {
+  player.bufferOptions = { preferredForwardBufferDuration: 3 };
+}
+
 function Video({ uri, label }) {
   const styles = useStyles();
-  const player = useVideoPlayer(uri);
+  const player = useVideoPlayer(uri, fetchLittle);
   const focused = useIsFocused();
   useEffect(() => {
     if (!focused) player.pause();
@@ -55,6 +60,8 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     overflow: 'hidden',
     backgroundColor: colors.well,
   },

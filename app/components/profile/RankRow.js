@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { BAR_GROWTH } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { strangerActions } from '../../services/contributions';
 import { showActions } from '../../stores/dialogs';
@@ -21,26 +22,35 @@ export default function RankRow({ entry: { rank, userId, handle, avatarUrl, poin
       {...(own ? { role: 'group', accessible: true, 'aria-label': spoken } : { label: spoken, onPress: openMenu })}
       style={[styles.row, own && styles.own]}
     >
-      <Text variant={medal ? 'header' : 'strong'} tone={medal ? 'text' : 'secondary'} centred style={styles.rank}>
+      <Text
+        variant={medal ? 'header' : 'strong'}
+        tone={medal ? 'text' : 'secondary'}
+        maxFontSizeMultiplier={BAR_GROWTH}
+        centred
+        style={styles.rank}
+      >
         {medal || (points > 0 ? rank : '–')}
       </Text>
-      <Avatar handle={handle} url={avatarUrl} />
+      <Avatar handle={handle} url={avatarUrl} size={36} />
+      {/* The points drop under a name that needs the room. */}
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1}>
-          {handle}
-        </Text>
-        {own && (
-          <Text variant="caption" tone="accentText">
-            {points > 0 ? `You · rank ${rank}` : 'You · no points yet'}
+        <View style={styles.name}>
+          <Text variant="strong" numberOfLines={2}>
+            {handle}
           </Text>
-        )}
-      </View>
-      <Text variant="title" tone={own ? 'accentText' : 'text'} style={styles.points}>
-        {points}
-        <Text variant="caption" tone="faint">
-          {' pts'}
+          {own && (
+            <Text variant="caption" tone="accentText">
+              {points > 0 ? `You · rank ${rank}` : 'You · no points yet'}
+            </Text>
+          )}
+        </View>
+        <Text variant="title" tone={own ? 'accentText' : 'text'} style={styles.points}>
+          {points}
+          <Text variant="caption" tone="faint">
+            {' pts'}
+          </Text>
         </Text>
-      </Text>
+      </View>
     </Card>
   );
 }
@@ -49,13 +59,14 @@ const useStyles = makeStyles(({ colors, space }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     padding: space.md,
     paddingRight: space.lg,
     boxShadow: 'none',
   },
   own: { borderColor: colors.accentText },
   rank: { minWidth: 32, fontVariant: ['tabular-nums'] },
-  words: { flex: 1 },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: { flexGrow: 1, maxWidth: '100%' },
   points: { fontVariant: ['tabular-nums'] },
 }));

@@ -33,26 +33,30 @@ test('both themes define the same tokens', () => {
   }
 });
 
-test.each(Object.keys(themes))('text keeps a contrast of 4.5 on every ground it is used on, in %s', (name) => {
-  const { colors, gradients } = themes[name];
-  const surfaces = [[colors.page], [colors.card], [colors.page, colors.bar]];
-  const covered = (cover) => surfaces.slice(0, 2).map((surface) => [...surface, cover]);
-  const stops = (gradient) => gradient.map((stop) => [stop]);
-  const uses = [
-    [['text', 'secondary', 'faint', 'accentText', 'accentSecond', 'danger', 'success', 'streak', 'star'], surfaces],
-    [
-      ['text', 'secondary', 'faint', 'accentText'],
-      [...covered(colors.well), ...covered(colors.tint)],
-    ],
-    [['danger'], covered(colors.dangerTint)],
-    [['onAccent'], [[colors.accent], ...stops(gradients.accent)]],
-    [['text'], [...stops(gradients.sky), ...stops(gradients.hero)]],
-    [['onToast'], [[colors.toast]]],
-  ];
-  const failures = uses.flatMap(([tones, grounds]) =>
-    tones.flatMap((tone) =>
-      grounds.filter((ground) => contrast(colors[tone], ground) < 4.5).map((ground) => `${tone} on ${ground}`),
-    ),
-  );
-  expect(failures).toEqual([]);
-});
+test.each(Object.keys(themes))(
+  'text keeps a contrast of 4.5, and stars of 3, on every ground they are used on, in %s',
+  (name) => {
+    const { colors, gradients } = themes[name];
+    const surfaces = [[colors.page], [colors.card], [colors.page, colors.bar]];
+    const covered = (cover) => surfaces.slice(0, 2).map((surface) => [...surface, cover]);
+    const stops = (gradient) => gradient.map((stop) => [stop]);
+    const uses = [
+      [['text', 'secondary', 'faint', 'accentText', 'accentSecond', 'danger', 'success', 'streak'], surfaces],
+      [['star'], surfaces, 3],
+      [
+        ['text', 'secondary', 'faint', 'accentText'],
+        [...covered(colors.well), ...covered(colors.tint)],
+      ],
+      [['danger'], covered(colors.dangerTint)],
+      [['onAccent'], [[colors.accent], ...stops(gradients.accent)]],
+      [['text'], [...stops(gradients.sky), ...stops(gradients.hero)]],
+      [['onToast'], [[colors.toast]]],
+    ];
+    const failures = uses.flatMap(([tones, grounds, least = 4.5]) =>
+      tones.flatMap((tone) =>
+        grounds.filter((ground) => contrast(colors[tone], ground) < least).map((ground) => `${tone} on ${ground}`),
+      ),
+    );
+    expect(failures).toEqual([]);
+  },
+);

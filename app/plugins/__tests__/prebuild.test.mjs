@@ -104,6 +104,10 @@ describe('a production build without Firebase files', () => {
     assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   });
 
+  test('keeps its layout on a phone that is set to a right-to-left language', () => {
+    assert.equal(AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$['android:supportsRtl'], 'false');
+  });
+
   test("has Notifee's icon and library where Android looks for them", () => {
     assert.ok(existsSync(app.at('android/app/src/main/res/drawable-xxxhdpi/notification_icon.png')));
     assert.match(app.read('android/gradle.properties'), /extraMavenRepos=.*@notifee\/react-native\/android\/libs/);

@@ -3,7 +3,7 @@ import { CELL_FRESH_FOR } from '@hereabouts/core/limits';
 import { MINUTE, SECOND } from '@hereabouts/core/time';
 import { getCity, reportPosition } from '@hereabouts/core/wire/location';
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { useDialogs } from '../../stores/dialogs';
 import { locationNeed, usePosition, viewCell } from '../../stores/position';
 import { useSite } from '../../stores/site';
@@ -18,6 +18,8 @@ jest.mock('expo-location', () => ({
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  enableNetworkProviderAsync: jest.fn(),
 }));
 
 const [HERE, NEXT_DOOR, CITY] = ['u33dc0', neighbours('u33dc0')[0], 'ez3f5h'];
@@ -160,4 +162,12 @@ test('a release build pretends only against a server in local mode', async () =>
   await restorePosition();
   await track();
   expect(state().cell).toBe(CITY);
+});
+
+test('Android offers to switch location on for the whole phone, and takes no for an answer', async () => {
+  permit({ status: 'granted' });
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  Location.enableNetworkProviderAsync.mockRejectedValue(new Error('Declined'));
+  expect(await requestLocation()).toBe(true);
+  expect(Location.enableNetworkProviderAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const toFix = ({ coords }) => ({ lat: coords.latitude, lon: coords.longitude, accuracy: coords.accuracy });
 
@@ -8,11 +8,22 @@ const toPermission = ({ status, ios, android }) => ({
   approximate: ios?.accuracy === 'reduced' || android?.accuracy === 'coarse',
 });
 
+// Android grants the permission even while location is off for the whole phone, and then gives no fix.
+async function offerToSwitchOn() {
+  if (Platform.OS !== 'android' || (await Location.hasServicesEnabledAsync())) return;
+  // It rejects if the user declines, which the missing fix then shows.
+  await Promise.allSettled([Location.enableNetworkProviderAsync()]);
+}
+
 /** The device's own idea of where it is. The rest of the app goes through services/position.js. */
 export const sensor = {
   permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
 
-  ask: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+  async ask() {
+    const answer = toPermission(await Location.requestForegroundPermissionsAsync());
+    if (answer.permission === 'granted') await offerToSwitchOn();
+    return answer;
+  },
 
   settingsAdvice: 'Allow precise location while using the app, in your phone’s settings.',
   openSettings: () => Linking.openSettings(),

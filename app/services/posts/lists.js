@@ -30,7 +30,7 @@ export const placePostList = (id) => listOf(['place', id], getPlacePosts, () => 
 
 export const myPostList = listOf(['mine'], getMyPosts, () => ({}));
 
-export const editPages = (queryKey, edit) =>
+const editPages = (queryKey, edit) =>
   queryClient.setQueriesData({ queryKey }, (data) => data && { ...data, pages: data.pages.map(edit) });
 
 /** Changes a post in every list that holds it, or takes it out if `change` is null. */

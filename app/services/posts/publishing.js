@@ -5,19 +5,13 @@ import { call } from '../api';
 import { refreshAfter } from '../contributions';
 import { discardMedia, sendMedia } from '../media';
 import { createOutbox } from '../outbox';
-import { ensureCellReported } from '../position';
 import { addToFeed } from './lists';
 
 async function send({ id, payload }, { signal, amend, onProgress }) {
   const { text, media, place, pinned } = payload;
   const mediaUrl = payload.mediaUrl ?? (media && (await sendMedia(media, { signal, onProgress })));
   amend({ mediaUrl });
-  const request = { body: { text, mediaUrl, placeId: place?.id, pinned, clientId: id }, signal };
-  return call(createPost, request).catch(async (error) => {
-    if (error.code !== 'location_required') throw error;
-    await ensureCellReported({ force: true });
-    return call(createPost, request);
-  });
+  return call(createPost, { body: { text, mediaUrl, placeId: place?.id, pinned, clientId: id }, signal });
 }
 
 async function deliver(entry, tools) {
@@ -61,7 +55,11 @@ export async function redraft({ id }) {
     destructive: true,
   };
   if (!draftIsEmpty(useDraft.getState()) && !(await confirm(question))) return false;
-  const { text, media, place, pinned } = postOutbox.remove(id).payload;
+  const entry = postOutbox.remove(id);
+  if (!entry) return false;
+  const replaced = useDraft.getState().media;
+  if (replaced) discardMedia(replaced);
+  const { text, media, place, pinned } = entry.payload;
   useDraft.setState({ text, media, place, pinned });
   return true;
 }

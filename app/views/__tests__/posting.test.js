@@ -60,6 +60,15 @@ describe('Feed', () => {
     expect(JSON.stringify(await accountStorage.getItem('feed'))).not.toContain('Stale');
   });
 
+  test('a pull that fails says so, and keeps the posts', async () => {
+    await openFeed(aPost('Hello'));
+    const post = await screen.findByText('Hello');
+    fakeServer.on(getFeed, refusal(500, 'internal', 'Something broke.'));
+    await act(async () => fireEvent(post, 'refresh'));
+    expect(await screen.findByText('Something broke.')).toBeOnTheScreen();
+    expect(post).toBeOnTheScreen();
+  });
+
   test('it follows the user to another cell', async () => {
     await openFeed(aPost('In Porto'));
     run(keepFeed);

@@ -24,7 +24,7 @@ test("the leaderboard shows each period, the user's own rank and the lag, and le
   await screen.findByText('No points this week yet');
   await press('All time', 'radio');
   expect(await screen.findByLabelText('Rank 72, you, 3 points')).toBeOnTheScreen();
-  expect(screen.getByText(/Other people's lag/)).toBeOnTheScreen();
+  expect(screen.getByText(/Others run an hour or two behind/)).toBeOnTheScreen();
 
   fakeServer.on(blockUser);
   await press('Rank 1, marta, 40 points');
