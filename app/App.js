@@ -6,6 +6,7 @@ import AppFrame from './components/frame/AppFrame';
 import CrashBoundary from './components/frame/CrashBoundary';
 import Starting from './components/frame/Starting';
 import { followMotionSetting } from './hooks/useReducedMotion';
+import { FixedTheme } from './hooks/useTheme';
 import AppNavigator from './navigation/AppNavigator';
 import { followConnectivity } from './services/connectivity';
 import { startMemberServices } from './services/memberServices';
@@ -27,12 +28,14 @@ export default function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          {/* An error that no boundary catches would reach the crash report with its message. */}
-          <CrashBoundary>
-            <AppFrame>
-              <CrashBoundary>{stage === 'starting' ? <Starting /> : <AppNavigator />}</CrashBoundary>
-            </AppFrame>
-          </CrashBoundary>
+          <FixedTheme value={stage === 'guest' ? 'dark' : null}>
+            {/* An error that no boundary catches would reach the crash report with its message. */}
+            <CrashBoundary>
+              <AppFrame>
+                <CrashBoundary>{stage === 'starting' ? <Starting /> : <AppNavigator />}</CrashBoundary>
+              </AppFrame>
+            </CrashBoundary>
+          </FixedTheme>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

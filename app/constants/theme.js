@@ -5,7 +5,7 @@ const lightColors = {
   card: '#FFFFFF',
   // Fields, chips and bubbles that sit on a card or on the page.
   well: 'rgba(14,17,22,0.06)',
-  bar: 'rgba(255,255,255,0.98)',
+  bar: '#FFFFFF',
   scrim: 'rgba(14,17,22,0.5)',
   border: 'rgba(14,17,22,0.12)',
   text: '#0E1116',
@@ -31,7 +31,7 @@ const darkColors = {
   page: '#050505',
   card: '#0E0E12',
   well: 'rgba(255,255,255,0.08)',
-  bar: 'rgba(28,28,32,0.98)',
+  bar: '#1C1C20',
   scrim: 'rgba(0,0,0,0.7)',
   border: 'rgba(255,255,255,0.1)',
   text: '#FFFFFF',

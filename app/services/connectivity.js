@@ -17,9 +17,12 @@ const probe = () => call(getHealth).catch(unlessApiError);
 /** Keeps `useNetwork` true to life, and has lists refetch on a return to the app or to the network. */
 export function followConnectivity() {
   return whileInForeground(() => {
+    const tellQueries = ({ offline }) => onlineManager.setOnline(!offline);
+    // A call may have failed while the app was away, and queries refetch only on hearing of a change.
+    tellQueries(useNetwork.getState());
     focusManager.setFocused(true);
     const stops = [
-      useNetwork.subscribe(({ offline }) => onlineManager.setOnline(!offline)),
+      useNetwork.subscribe(tellQueries),
       NetInfo.addEventListener(({ isConnected }) => isConnected === useNetwork.getState().offline && probe()),
     ];
     const timer = setInterval(() => useNetwork.getState().offline && probe(), PROBE_EVERY);

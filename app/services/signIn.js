@@ -10,6 +10,8 @@ import { currentTokens, saveTokens } from './tokens';
 // Saved, because the app may be restarted before the browser comes back.
 const ATTEMPT = 'signIn';
 let lastReturn = null;
+// On Android the link back can start its step before the browser's has ended.
+let stepsRunning = 0;
 
 const randomText = () =>
   Array.from(Crypto.getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');
@@ -23,6 +25,7 @@ async function challengeFor(verifier) {
 
 /** Runs one part of signing in, with its progress and failure shown on Welcome. */
 async function step(work) {
+  stepsRunning += 1;
   useSession.setState({ signingIn: true, problem: null });
   try {
     return await work();
@@ -30,7 +33,8 @@ async function step(work) {
     useSession.setState({ problem });
     return null;
   } finally {
-    useSession.setState({ signingIn: false });
+    stepsRunning -= 1;
+    useSession.setState({ signingIn: stepsRunning > 0 });
   }
 }
 

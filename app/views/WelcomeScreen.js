@@ -1,5 +1,4 @@
 import { APP_NAME } from '@hereabouts/core/product';
-import { StatusBar } from 'expo-status-bar';
 import LegalLinks from '../components/account/LegalLinks';
 import Pitch from '../components/account/Pitch';
 import Slide from '../components/account/Slide';
@@ -7,7 +6,6 @@ import Stage from '../components/account/Stage';
 import Button from '../components/Button';
 import Problem from '../components/Problem';
 import Text from '../components/Text';
-import { FixedTheme } from '../hooks/useTheme';
 import { signIn } from '../services/signIn';
 import { useSession } from '../stores/session';
 
@@ -50,10 +48,5 @@ function Invitation() {
 
 export default function WelcomeScreen() {
   const deleted = useSession((session) => session.farewell === 'deleted');
-  return (
-    <FixedTheme value="dark">
-      <StatusBar style="light" />
-      {deleted ? <DeletionRequested /> : <Invitation />}
-    </FixedTheme>
-  );
+  return deleted ? <DeletionRequested /> : <Invitation />;
 }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { exchangeToken, getMe } from '@hereabouts/core/wire/accounts';
 import { getSite } from '@hereabouts/core/wire/site';
+import { waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { useSession } from '../../stores/session';
@@ -52,6 +53,21 @@ test('a link with the wrong state is refused, and does not spoil the real one', 
   await Promise.all([finishSignIn(linkBack()), finishSignIn(linkBack())]);
   expect(session().stage).toBe('member');
   expect(fakeServer.requestsTo(exchangeToken)).toHaveLength(1);
+});
+
+test('Continue stays busy while the link is redeemed, although Android says that the browser has closed', async () => {
+  let finishing, answer;
+  fakeServer.on(exchangeToken, () => new Promise((resolve) => (answer = resolve)));
+  openAuthSessionAsync.mockImplementation(async () => {
+    finishing = finishSignIn(linkBack());
+    return { type: 'dismiss' };
+  });
+  await signIn();
+  await waitFor(() => expect(answer).toBeDefined());
+  expect(session().signingIn).toBe(true);
+  answer(tokenReply(1));
+  await finishing;
+  expect(session()).toMatchObject({ stage: 'member', signingIn: false });
 });
 
 test('the link may start the app from cold', async () => {
