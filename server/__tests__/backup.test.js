@@ -4,6 +4,8 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { cellAt } from '@hereabouts/core/cells';
+import { sql } from 'kysely';
+import pg from 'pg';
 import { createClient } from '../testing/client.js';
 import { picture } from '../testing/pictures.js';
 import { runProgram } from '../testing/process.js';
@@ -17,6 +19,7 @@ const folder = scratchFolder();
 const file = path.join(folder, 'site.backup');
 const here = { lat: LANDMARKS.cafe.lat, lon: LANDMARKS.cafe.lon };
 const cell = cellAt(here);
+const elsewhere = { lat: 48.85, lon: 2.35 };
 let token, photoUrl, chatImageUrl, paths, original;
 
 const backUp = (server, to) =>
@@ -32,7 +35,7 @@ before(async () => {
   const storage = await createStorage(null);
   const server = await startTestServer({ storage });
   const { cafe } = await importTestTown(server.site);
-  const [ann, bob] = [await server.signUp('ann', here), await server.signUp('bob', here)];
+  const [ann, bob] = [await server.signUp('ann', here), await server.signUp('bob', elsewhere)];
   const upload = async () => (await ann.upload(await picture().jpeg().toBuffer())).body.url;
   [token, photoUrl, chatImageUrl] = [await ann.token(), await upload(), await upload()];
 
@@ -58,6 +61,7 @@ before(async () => {
     '/tiles/14/8802/5373',
   ];
   original = await readAll(ann);
+  await sql`create table not_ours as select 1 as id`.execute(server.site.db);
   const { code, output } = await backUp(server, file);
   assert.equal(code, 0, output);
   await server.close();
@@ -66,15 +70,17 @@ before(async () => {
 after(() => rmSync(folder, { recursive: true }));
 
 /** Restores into the storage, checks that the site reads as it did, and gives its running server. */
-async function restoreAndCheck(from, storage) {
-  const { code, output } = await runProgram('admin', storage.env, 'restore', from);
+async function restoreAndCheck(from, storage, { env, says = /^Restored/ } = {}) {
+  const { code, output } = await runProgram('admin', { ...storage.env, ...env }, 'restore', from);
   assert.equal(code, 0, output);
+  assert.match(output, says);
   const server = await startTestServer({ storage });
   const ann = createClient(
     () => server.url,
     () => token,
   );
   try {
+    await ann.post('/location', here);
     assert.deepEqual(await readAll(ann), original);
     assert.deepEqual((await ann.get(`/chats/${cell}/messages`)).body.messages, []);
   } catch (error) {
@@ -84,10 +90,11 @@ async function restoreAndCheck(from, storage) {
   return server;
 }
 
-test('a backup holds no chat', () => {
+test('a backup holds no chat, and nobody’s cell', () => {
   const content = gunzipSync(readFileSync(file));
   assert.ok(content.includes(photoUrl));
   assert.ok(!content.includes('secret42') && !content.includes(path.basename(chatImageUrl)));
+  assert.ok(!content.includes(cellAt(elsewhere)));
 });
 
 test('a damaged backup changes nothing, a whole one restores, and a site in use is refused', async (t) => {
@@ -95,12 +102,19 @@ test('a damaged backup changes nothing, a whole one restores, and a site in use 
   t.after(storage.remove);
   const cut = path.join(folder, 'cut.backup');
   writeFileSync(cut, readFileSync(file).subarray(0, -40));
+  const media = path.join(storage.env.DATA_DIR, 'media');
   const damaged = await runProgram('admin', storage.env, 'restore', cut);
   assert.equal(damaged.code, 1);
   assert.match(damaged.output, /not a whole backup.*Nothing was restored/);
-  assert.deepEqual(readdirSync(path.join(storage.env.DATA_DIR, 'media')), []);
+  assert.deepEqual(readdirSync(media), []);
 
-  await (await restoreAndCheck(file, storage)).close();
+  // A site that moves to PostgreSQL may keep its media folder, and a failed move must leave that as it was.
+  writeFileSync(path.join(media, path.basename(photoUrl)), original[paths.indexOf(photoUrl)]);
+  assert.equal((await runProgram('admin', storage.env, 'restore', cut)).code, 1);
+  assert.deepEqual(readdirSync(media), [path.basename(photoUrl)]);
+
+  const says = /table not_ours is not the site's[^]*AUTH_SECRET is not the one/;
+  await (await restoreAndCheck(file, storage, { env: { AUTH_SECRET: 'x'.repeat(32) }, says })).close();
   assert.match((await runProgram('admin', storage.env, 'restore', file)).output, /already has users/);
 });
 
@@ -108,6 +122,12 @@ test('a site moves to PostgreSQL, and is backed up from there', { skip: skipWith
   const postgres = await startPostgres();
   const [first, second] = [await createStorage(postgres.url), await createStorage(postgres.url)];
   t.after(async () => (await first.remove(), await second.remove(), postgres.remove()));
+  const client = new pg.Client(first.env.DATABASE_URL);
+  await client.connect();
+  await client.query('create table invoices (id int)');
+  assert.match((await runProgram('admin', first.env, 'restore', file)).output, /tables of something else \(invoices\)/);
+  await client.query('drop table invoices').finally(() => client.end());
+
   const server = await restoreAndCheck(file, first);
   const again = path.join(folder, 'again.backup');
   await backUp(server, again);

@@ -28,7 +28,8 @@ export const restore = {
   summary: 'Fill an empty site from a backup, while its server is stopped',
   alone: true,
   async run({ config }, file) {
-    await restoreBackup(file, config, createLog(config.LOG_LEVEL));
+    const warnings = await restoreBackup(file, config, createLog(config.LOG_LEVEL));
     console.log(`Restored ${file}. Start the server.`);
+    for (const warning of warnings) console.warn(warning);
   },
 };

@@ -17,17 +17,22 @@ const PAGE_ROWS = 2000;
 const isChat = ({ name }) => /^(messages|chat_)/.test(name);
 const LASTING_MEDIA = sql`attached_to in ('avatar', 'post')`;
 
+// The site keeps only a person's latest cell, but a shelf of backups would add up to a history of them. So it is
+// blurred to the middle of its 40 km square, long ago. With none at all, their next one would move their home city.
+const ROW = { users: sql`to_jsonb(t) || jsonb_build_object('cell', left(cell, 4) || 's0', 'cell_at', cell_at * 0)` };
+
 /** Writes one consistent view of the tables into a folder, so that a slow download does not hold the database. */
 async function dumpTables(trx, folder) {
   const pages = [];
   for (const { name } of (await listTables(trx)).filter((table) => !isChat(table))) {
     const kept = name === 'media' ? LASTING_MEDIA : sql`true`;
-    await sql`declare dump cursor for select to_json(t)::text as row from ${quoted(name)} t where ${kept}`.execute(trx);
+    const row = ROW[name] ?? sql`to_json(t)`;
+    await sql`declare dump cursor for select (${row})::text as row from ${quoted(name)} t where ${kept}`.execute(trx);
     for (;;) {
       const { rows } = await sql`fetch ${sql.lit(PAGE_ROWS)} from dump`.execute(trx);
       if (rows.length === 0) break;
       const file = path.join(folder, String(pages.length));
-      await writeFile(file, `[${rows.map(({ row }) => row).join(',\n')}]`);
+      await writeFile(file, `[${rows.map((one) => one.row).join(',\n')}]`);
       pages.push({ name: `tables/${name}/${pages.length}.json`, file });
     }
     await sql`close dump`.execute(trx);
