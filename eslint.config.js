@@ -2,17 +2,14 @@ import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import globals from 'globals';
 
-const mayNotImport = (...packages) => ({
-  'no-restricted-imports': [
-    'error',
-    {
-      patterns: packages.map((name) => ({
-        regex: `^(@hereabouts/${name}|(\\.\\./)+${name})(/|$)`,
-        message: 'Imports run one way: app → core ← server.',
-      })),
-    },
-  ],
-});
+const SHIPPED = ['app', 'core', 'server'];
+
+// Paths are resolved first, so that no spelling of an import gets round these.
+const ZONES = SHIPPED.map((target) => ({
+  target,
+  from: [...SHIPPED.filter((name) => name !== target && name !== 'core'), 'bench', 'e2e', 'scripts'],
+  message: 'Imports run one way: app → core ← server.',
+}));
 
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'data/', 'app/android/', 'app/ios/', 'app/public/', 'e2e/test-results/'] },
@@ -22,6 +19,7 @@ export default [
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: ZONES }],
       'import/no-named-as-default-member': 'off',
       'no-console': ['error', { allow: ['warn', 'error'] }],
       'no-empty': 'error',
@@ -45,7 +43,13 @@ export default [
     files: ['app/**/__tests__/**', 'app/testing/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
-  { files: ['app/**'], rules: mayNotImport('server') },
-  { files: ['server/**'], rules: mayNotImport('app') },
-  { files: ['core/**'], rules: mayNotImport('app', 'server') },
+  {
+    // What ships has neither the test helpers nor the other workspaces' packages, which a checkout would let it reach.
+    files: ['app/**', 'core/**', 'server/{bin,src}/**'],
+    ignores: ['**/__tests__/**', 'app/{scripts,testing}/**'],
+    rules: {
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
+      'no-restricted-imports': ['error', { patterns: ['**/testing/*'] }],
+    },
+  },
 ];
