@@ -19,7 +19,7 @@ export function ensureInstalled() {
     stop(`This needs Node ${least} or later, and you have ${process.versions.node}.`);
   }
   if (isInstalled()) return;
-  console.error('Installing packages…');
+  console.error('Installing packages, which takes a few minutes the first time…');
   const installed = run(...npmCommand('ci', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error'));
   if (!installed) stop('The packages could not be installed.');
 }

@@ -8,10 +8,9 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const readJson = (file) => JSON.parse(readFileSync(path.join(ROOT, file), 'utf8'));
 
 /** Runs a program from the project's root and says whether it succeeded. */
-export const run = (command, args, options = {}) =>
-  spawnSync(command, args, { cwd: ROOT, stdio: 'inherit', ...options }).status === 0;
+export const run = (command, args) => spawnSync(command, args, { cwd: ROOT, stdio: 'inherit' }).status === 0;
 
-/** npm names its own script when it runs one of ours, which spares Windows a shell. */
+/** npm names its own script when it runs one of ours, so the same npm runs the rest. */
 export const npmCommand = (...args) =>
   process.env.npm_execpath ? [process.execPath, [process.env.npm_execpath, ...args]] : ['npm', args];
 

@@ -1,10 +1,11 @@
+import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { ROOT, npmCommand, run, stop } from './run.js';
+import { ROOT, npmCommand, stop } from './run.js';
 
 export const WEB_BUILD = path.join(ROOT, 'app/dist');
 const STAMP = path.join(WEB_BUILD, 'built-from.txt');
@@ -46,7 +47,12 @@ export async function ensureWebBuild() {
   const sources = hashSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
   console.error('Building the web app…');
-  if (!run(...npmCommand('run', '--silent', 'build:web', '-w', 'app'))) stop('The web app could not be built.');
+  const { status, stdout, stderr } = spawnSync(...npmCommand('run', '--silent', 'build:web', '-w', 'app'), {
+    cwd: ROOT,
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+  if (status !== 0) stop(`${stdout}${stderr}The web app could not be built.`);
   const compressible = filesIn(WEB_BUILD).filter((file) => /\.(m?js|css|html|json|wasm|ttf)$/.test(file));
   await Promise.all(compressible.map(compress));
   writeFileSync(STAMP, sources);

@@ -5,7 +5,7 @@ import { backup, restore } from './admin/backups.js';
 import { importFile } from './admin/import.js';
 import { dismiss, hide, reports, suspend, unsuspend } from './admin/moderation.js';
 import { withStaff } from './admin/staff.js';
-import { runCommand } from './command.js';
+import { runCommand, typed } from './command.js';
 
 /**
  * Each is `{takes, summary, run}`. `takes` names its arguments, and `run({staff}, ...arguments)` does it. One that works
@@ -24,7 +24,7 @@ const COMMANDS = {
 
 const usageOf = (name) => [name, ...COMMANDS[name].takes].join(' ');
 const USAGE = [
-  'Usage: npm run admin -- COMMAND',
+  `Usage: ${typed('admin', 'COMMAND')}`,
   '',
   ...Object.keys(COMMANDS).map((name) => `  ${usageOf(name).padEnd(26)}${COMMANDS[name].summary}`),
 ].join('\n');
@@ -36,7 +36,7 @@ await runCommand(async () => {
   const { takes, alone, run } = COMMANDS[name];
   const least = takes.filter((word) => !word.startsWith('[')).length;
   if (given.length < least || given.length > takes.length) {
-    throw new OperatorError(`Usage: npm run admin -- ${usageOf(name)}`);
+    throw new OperatorError(`Usage: ${typed('admin', usageOf(name))}`);
   }
   const config = readConfig(process.env);
   return alone ? run({ config }, ...given) : withStaff(config, (staff) => run({ staff }, ...given));

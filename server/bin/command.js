@@ -1,4 +1,27 @@
+import { existsSync } from 'node:fs';
+import { SECOND } from '@hereabouts/core/time';
 import { OperatorError } from '../src/errors.js';
+
+const GRACE = 5 * SECOND;
+
+// Only a packed server has the web app beside it.
+const TYPED = existsSync(new URL('../web', import.meta.url))
+  ? { start: 'hereabouts', demo: 'hereabouts-demo', admin: 'hereabouts-admin' }
+  : { start: 'npm start --', demo: 'npm run demo --', admin: 'npm run admin --' };
+
+/** How the operator types a command: through npm in a checkout, and by its own name once installed. */
+export const typed = (command, rest) => `${TYPED[command]} ${rest}`;
+
+/** The command's files, of which it takes at `most` so many. It answers `--help`, and refuses any other option. */
+export function filesGiven(usage, most = Infinity) {
+  const given = process.argv.slice(2);
+  if (given.includes('--help') || given.includes('-h')) {
+    console.log(usage);
+    process.exit(0);
+  }
+  if (given.length > most || given.some((word) => word.startsWith('-'))) throw new OperatorError(usage);
+  return given;
+}
 
 /** Runs a command, and prints what the operator has to put right without a stack trace. */
 export async function runCommand(main) {
@@ -11,9 +34,13 @@ export async function runCommand(main) {
 }
 
 /** Shuts down cleanly on Ctrl-C or a service manager's stop, and says that the server is ready. */
-export function serveUntilStopped({ url, close }) {
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => runCommand(close).then(() => process.exit(0)));
+export function serveUntilStopped({ app, url, close }) {
+  async function stop() {
+    // A stalled upload or download would keep the server from ever closing.
+    setTimeout(() => app.server.closeAllConnections(), GRACE);
+    await runCommand(close);
+    process.exit(0);
   }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
   console.log(`Listening on ${url}`);
 }

@@ -21,3 +21,10 @@ export const rateLimited = (retryAfterMs) =>
 
 /** Something that the operator has to put right. Commands print its message, with no stack trace. */
 export class OperatorError extends Error {}
+
+export const cannotListen = ({ HOST, PORT }, { code }) =>
+  new OperatorError(
+    code === 'EADDRINUSE'
+      ? `Cannot listen on ${HOST}:${PORT}, which is in use. If a server is running already, stop it, or set another PORT.`
+      : `Cannot listen on ${HOST}:${PORT} (${code}). Set another PORT or HOST.`,
+  );

@@ -1,5 +1,5 @@
 import { listeningUrl } from './config.js';
-import { OperatorError } from './errors.js';
+import { cannotListen } from './errors.js';
 import { buildApp } from './http/app.js';
 import { createLog } from './log.js';
 import { buildSite } from './site.js';
@@ -8,8 +8,7 @@ async function listen(app, { HOST, PORT }) {
   try {
     await app.listen({ host: HOST, port: PORT });
   } catch (error) {
-    if (!['listen', 'getaddrinfo'].includes(error.syscall)) throw error;
-    throw new OperatorError(`Cannot listen on ${HOST}:${PORT} (${error.code}). Set another PORT or HOST.`);
+    throw ['listen', 'getaddrinfo'].includes(error.syscall) ? cannotListen({ HOST, PORT }, error) : error;
   }
 }
 

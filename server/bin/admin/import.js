@@ -2,9 +2,9 @@ import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { OperatorError } from '../../src/errors.js';
-import { detectFormat } from '../../src/importer/formats/detect.js';
-import { cannotImport } from '../../src/importer/formats/faults.js';
 import { describeReport, progressPrinter } from '../../src/importer/report.js';
+import { checkMapFile } from '../checks.js';
+import { typed } from '../command.js';
 
 const ROUTE = { method: 'POST', path: '/staff/import' };
 
@@ -26,11 +26,11 @@ export const importFile = {
   summary: 'Import an OpenStreetMap file; --replace retires what earlier files of its name had and it lacks',
   async run({ staff }, ...given) {
     const files = given.filter((word) => word !== '--replace');
-    if (files.length !== 1) throw new OperatorError('Usage: npm run admin -- import FILE [--replace]');
+    if (files.length !== 1) throw new OperatorError(`Usage: ${typed('admin', 'import FILE [--replace]')}`);
     const [file] = files;
     const query = { name: path.basename(file), replace: given.includes('--replace') };
     // A look at its first bytes saves uploading a file that would be refused.
-    await detectFormat(file).catch((error) => Promise.reject(cannotImport(query.name, error.message)));
+    await checkMapFile(file);
 
     const response = await staff.open(ROUTE, { query, body: createReadStream(file) });
     const report = await follow(response).catch((error) =>

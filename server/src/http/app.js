@@ -57,11 +57,16 @@ const FEATURES = [
   progressRoutes,
 ];
 
+// The commands say where the server listens, once it is ready for people.
+class QuietLogController extends LogController {
+  serverListening() {}
+}
+
 export async function buildApp(site) {
   const { config, log } = site;
   const app = Fastify({
     loggerInstance: log,
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new QuietLogController({ disableRequestLogging: true }),
     // The logger holds nothing of a request, so a child for each would be wasted work.
     childLoggerFactory: () => log,
     https: readCertificate(config),
