@@ -56,7 +56,9 @@ async function claimDatabase(pool, shared) {
 }
 
 export async function openPostgresPool({ DATABASE_URL: connectionString, REDIS_URL }, log, onClose) {
-  const pool = new pg.Pool({ connectionString, types, max: 11, connectionTimeoutMillis: 10_000 });
+  // A packed room's history looks costly enough to compile, and compiling it takes fifty times as long as running it.
+  const onConnect = (client) => client.query('set jit = off');
+  const pool = new pg.Pool({ connectionString, types, max: 11, connectionTimeoutMillis: 10_000, onConnect });
   // A connection that dies, idle or lent out, reports it as an event. Unheard, that would end the process.
   pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
   pool.on('connect', (client) => client.on('error', (err) => log.debug({ err }, 'a database connection failed')));
