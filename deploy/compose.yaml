@@ -1,4 +1,4 @@
-# Two servers behind Caddy, which gets its own certificate. The settings come from deploy/.env: see docs/running-a-city.md.
+# Two servers behind Caddy, which gets its own certificate. Copy .env.example to .env, and fill it in.
 name: hereabouts
 
 services:
@@ -7,7 +7,7 @@ services:
     restart: unless-stopped
     ports: ['80:80', '443:443']
     environment:
-      DOMAIN: ${DOMAIN:?}
+      DOMAIN: ${DOMAIN:?set it in deploy/.env}
     volumes: ['./Caddyfile:/etc/caddy/Caddyfile:ro', 'certificates:/data']
     networks:
       default:
@@ -15,15 +15,19 @@ services:
 
   server:
     build: ..
+    # As process 1, Node would ignore a stop that comes before it is listening.
+    init: true
     restart: unless-stopped
     deploy:
       replicas: 2
     env_file: .env
     environment:
-      PUBLIC_URL: https://${DOMAIN:?}
+      PUBLIC_URL: https://${DOMAIN:?set it in deploy/.env}
       TRUST_PROXY: 172.29.0.2
-      DATABASE_URL: postgres://postgres:${POSTGRES_PASSWORD:?}@postgres/postgres
+      DATABASE_URL: postgres://postgres:${POSTGRES_PASSWORD:?set it in deploy/.env}@postgres/postgres
       REDIS_URL: redis://redis
+      AUTH_SECRET: ${AUTH_SECRET:?set it in deploy/.env}
+      STAFF_SECRET: ${STAFF_SECRET:?set it in deploy/.env}
     volumes: ['data:/data']
     depends_on:
       postgres: { condition: service_healthy }
@@ -34,7 +38,7 @@ services:
     restart: unless-stopped
     command: ['postgres', '-c', 'wal_recycle=off']
     environment:
-      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set it in deploy/.env}
     volumes: ['database:/var/lib/postgresql/data']
     healthcheck:
       test: ['CMD', 'pg_isready', '-h', '127.0.0.1', '-U', 'postgres']

@@ -21,6 +21,17 @@ copy('server/bin', 'bin');
 copy('server/src', 'src');
 copy('core/src', `${BUNDLED_CORE}/src`);
 copy(WEB_BUILD, 'web');
+copy('docs/running-a-city.md', 'docs/running-a-city.md');
+
+// An install from a tarball reads no lock file, so each dependency is named at the version that was tested.
+const { packages: locked } = readJson('package-lock.json');
+const pinned = (workspace, dependencies) =>
+  Object.fromEntries(
+    Object.entries(dependencies).map(([name, range]) => {
+      const { version } = locked[`${workspace}/node_modules/${name}`] ?? locked[`node_modules/${name}`];
+      return [name, version ?? range];
+    }),
+  );
 
 // npm expects a bundled package to bring its dependencies along, so core's are listed as the server's.
 const { dependencies: coreNeeds, ...core } = readJson('core/package.json');
@@ -29,7 +40,7 @@ writeManifest(BUNDLED_CORE, core);
 writeManifest('.', {
   ...server,
   bin: { hereabouts: 'bin/start.js', 'hereabouts-admin': 'bin/admin.js', 'hereabouts-demo': 'bin/demo.js' },
-  dependencies: { ...coreNeeds, ...server.dependencies },
+  dependencies: { ...pinned('core', coreNeeds), ...pinned('server', server.dependencies) },
   bundleDependencies: [core.name],
 });
 
