@@ -25,6 +25,7 @@ export function createChatClient({ storage, photos, tell, where, newId, onFailed
 
   const unsent = () => outbox.store.getState().entries;
   const givenUp = () => unsent().filter(({ failure }) => failure);
+  const awaitedRooms = () => unsent().flatMap(({ failure, payload }) => (failure ? [] : payload.roomId));
 
   async function deliver({ id, payload }, { signal, amend, onProgress }) {
     const { roomId, photo, ...fields } = payload;
@@ -91,13 +92,24 @@ export function createChatClient({ storage, photos, tell, where, newId, onFailed
         forgetPhotos(before.messages.filter(({ id, imageUrl }) => imageUrl && !findMessage(history.messages, id)));
         settleArrived(history.messages);
       });
-      if (active) room.link.start();
     });
   }
 
+  /**
+   * In the background a socket stays only to finish sending, for as long as the system lets the app run. None opens
+   * before its room's saved copy is back.
+   */
+  async function runSockets() {
+    await savedRooms.ready;
+    const awaited = awaitedRooms();
+    for (const [cell, { link }] of rooms) {
+      if (active || awaited.includes(cell)) link.start();
+      else link.stop();
+    }
+  }
+
   function openWantedRooms() {
-    const sending = unsent().filter(({ failure }) => !failure);
-    const wanted = new Set([...viewers.keys(), ...sending.map(({ payload }) => payload.roomId)]);
+    const wanted = new Set([...viewers.keys(), ...awaitedRooms()]);
     for (const cell of wanted) if (!rooms.has(cell)) openRoom(cell);
     for (const [cell, room] of rooms) {
       if (wanted.has(cell)) continue;
@@ -105,6 +117,7 @@ export function createChatClient({ storage, photos, tell, where, newId, onFailed
       room.close();
       followSavedRooms();
     }
+    runSockets();
   }
 
   outbox.store.subscribe(() => {
@@ -134,10 +147,10 @@ export function createChatClient({ storage, photos, tell, where, newId, onFailed
     isShowing: (cell) => viewers.has(cell),
     /** `content` is any of `text`, `photo`, `replyToId` and `placeId`. */
     send: (roomId, content) => outbox.add({ roomId, ...content }),
-    /** Sockets are open in the foreground only. */
+    /** The app came to the front, or left it. */
     setActive(isActive) {
       active = isActive;
-      savedRooms.ready.then(() => rooms.forEach(({ link }) => (active ? link.start() : link.stop())));
+      runSockets();
     },
     /** The network or the user's cell changed. */
     nudge() {

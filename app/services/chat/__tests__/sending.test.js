@@ -189,3 +189,14 @@ test('discarding a message stops its upload', async () => {
   expect(upload.mock.calls[0][1].signal.aborted).toBe(true);
   expect([server.texts(), phone.discardedPhotos]).toEqual([[], [photo]]);
 });
+
+test('a photo still on its way when the user leaves the app is sent, and then the socket closes', async () => {
+  let finish;
+  const { server, phone, send } = await openRoom({ upload: () => new Promise((resolve) => (finish = resolve)) });
+  send('look', { photo });
+  phone.client.setActive(false);
+  await settle();
+  finish('/media/a.jpg');
+  await settle();
+  expect([server.texts(), server.sockets.map(({ closed }) => closed)]).toEqual([['look'], [true]]);
+});
