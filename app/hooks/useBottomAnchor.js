@@ -25,7 +25,10 @@ export function useBottomAnchor(list) {
 
   const follow = useCallback(() => {
     resizedAt.current = performance.now();
-    if (anchored.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    const toEnd = () => anchored.current && list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    toEnd();
+    // Android runs a scroll command ahead of a layout that is waiting to be drawn, and so stops at the old end.
+    requestAnimationFrame(toEnd);
   }, [list]);
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -33,8 +36,11 @@ export function useBottomAnchor(list) {
     // A screen reader or a tap on the status bar scrolls with no gesture, which a list at rest never does by itself.
     const byReader = since(touchedAt.current) < GESTURE || since(resizedAt.current) > SETTLING;
     offset.current = contentOffset.y;
-    if (contentSize.height - contentOffset.y - layoutMeasurement.height <= NEAR) setAnchored(true);
-    else if (wentUp && byReader) setAnchored(false);
+    const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    if (below <= NEAR) {
+      // The first steps of a glide up to a quoted message are near the end too.
+      if (!wentUp || below < 1) setAnchored(true);
+    } else if (wentUp && byReader) setAnchored(false);
     else if (wentUp && anchored.current) follow();
   }
 

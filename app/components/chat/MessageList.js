@@ -19,8 +19,9 @@ import { MessageScroller } from './MessageScroller';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 const A_SCREENFUL = 30;
-// A browser reports every scroll as a drag, so there the input would lose the focus with each new message.
-const DISMISS_KEYBOARD = Platform.select({ ios: 'interactive', android: 'on-drag', default: 'none' });
+// A browser reports every scroll as a drag, so there the input would lose the focus with each new message. With iOS's
+// 'interactive', the composer would hang in the air while the keyboard follows the finger.
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 const keyOf = (row) => row.key;
 const shapeOf = ({ message }) => (message.imageUrl || message.photo ? 'photo' : 'words');
@@ -77,6 +78,8 @@ export default function MessageList({ ref, room, lastReadId }) {
         maintainVisibleContentPosition={FROM_BOTTOM}
         contentContainerStyle={styles.content}
         keyboardDismissMode={DISMISS_KEYBOARD}
+        // Otherwise, with the keyboard up, a long press or Retry would only put it away.
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<HistoryStart floor={floor} older={older} onRetry={room.history.loadOlder} />}
         onStartReached={room.history.loadOlder}
         onStartReachedThreshold={2}
@@ -109,7 +112,7 @@ export default function MessageList({ ref, room, lastReadId }) {
 
 const useStyles = makeStyles(({ radius, shadows, space }) => ({
   // The list runs on behind the header's round corners.
-  frame: { flex: 1, marginTop: -radius.header },
+  frame: { flex: 1, minHeight: radius.header, marginTop: -radius.header },
   content: { paddingTop: radius.header, paddingBottom: space.md },
   toUnread: { position: 'absolute', top: radius.header + space.md, alignSelf: 'center', boxShadow: shadows.floating },
   toLatest: { position: 'absolute', right: space.md, bottom: space.md, alignItems: 'center' },
