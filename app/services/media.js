@@ -4,10 +4,11 @@ import { uploadMedia } from '@hereabouts/core/wire/media';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
-import { confirm, showActions, toast } from '../stores/dialogs';
+import { showActions, toast } from '../stores/dialogs';
 import { ApiError, call } from './api';
 import { formPart, removeFile, removeFilesOlderThan, videoSeconds } from './pickedFiles';
 import { onSignOut } from './storage';
+import { adviseSettings } from './systemSettings';
 
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.82;
@@ -22,15 +23,14 @@ export const PHOTO_SOURCES = [
 const refused = (code, message) => new ApiError({ code, message });
 const megabytes = (bytes) => bytes / 2 ** 20;
 
+const CAMERA = {
+  settingsAdvice: 'Allow the camera in your phone’s settings, or choose from your gallery.',
+  openSettings: () => Linking.openSettings(),
+};
+
 async function mayUseCamera() {
   if ((await ImagePicker.requestCameraPermissionsAsync()).granted) return true;
-  const agreed = await confirm({
-    title: 'The camera is off',
-    message: 'Allow the camera in your phone’s settings, or choose from your gallery.',
-    confirmLabel: 'Open settings',
-    cancelLabel: 'Not now',
-  });
-  if (agreed) await Linking.openSettings();
+  await adviseSettings('The camera is off', CAMERA);
   return false;
 }
 
