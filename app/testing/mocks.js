@@ -47,6 +47,7 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));
 jest.mock('expo-image-manipulator', () => require('./fakeImageManipulator'));
+jest.mock('expo-haptics');
 
 // The native map's parts become plain elements that keep their props. Skia is slow to load, so maps go without their
 // markers unless a test calls `loadRealSkia`.

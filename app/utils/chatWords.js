@@ -1,4 +1,5 @@
 import { LIFETIME } from '@hereabouts/core/expiry';
+import { characterCount } from '@hereabouts/core/text';
 import { HOUR, MINUTE, SECOND } from '@hereabouts/core/time';
 import dayjs from 'dayjs';
 import { counted } from './placeWords';
@@ -31,3 +32,17 @@ export const members = (count) => counted(count, 'member');
 
 /** A message in one line, for a quote. */
 export const gist = ({ text, placeId }) => text ?? (placeId ? 'A place' : 'A photo');
+
+const EXCERPT = 60;
+
+/** The start of a message, to say which one a sheet is about. */
+export function excerpt(message) {
+  if (!message.text) return gist(message);
+  const letters = [...message.text.replace(/\s+/g, ' ')];
+  return `“${letters.slice(0, EXCERPT).join('').trim()}${letters.length > EXCERPT ? '…' : ''}”`;
+}
+
+const EMOJI_ONLY = /^(?:[\u2600-\u27BF\u2B50\u{1F1E6}-\u{1FAFF}]|\u200D|\uFE0F)+$/u;
+
+/** Up to three emoji and nothing else, which are drawn large and without a bubble. */
+export const isJustEmoji = (text) => EMOJI_ONLY.test(text) && characterCount(text) <= 3;

@@ -12,6 +12,7 @@ import {
   openRoom,
   press,
   say,
+  swipeLeft,
 } from '../support/chat.js';
 import { expect, test } from '../support/fixtures.js';
 import { expectAccessible, screenshot } from '../support/looks.js';
@@ -97,12 +98,14 @@ test('the list is live, and a room turns its composer on as the user walks into 
   await expect(page.getByRole('button', { name: /Quiet/ })).toHaveCount(9);
 
   const neighbour = await chatter(server, spot, neighbours(spot.cell)[1]);
-  await neighbour.say('Anyone about?');
+  const { id } = await neighbour.say('Anyone about?');
   await expect(page.getByRole('button', { name: /1 member · just now, 1 unread, North$/ })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'chats');
   await page.getByRole('button', { name: /^People are talking in/ }).click();
   await expect(bubble(page, 'Anyone about?')).toBeVisible();
+  await swipeLeft(bubble(page, 'Anyone about?'));
+  await expect(page.getByText(`Replying to ${neighbour.handle}`)).toBeVisible();
   await composer(page).fill('Half a thought');
 
   await walkTo(cellCentre(neighbours(spot.cell)[6]));
@@ -114,6 +117,10 @@ test('the list is live, and a room turns its composer on as the user walks into 
   await press(page, 'Back');
   await page.getByRole('tab', { name: 'Chats' }).click();
   await expect(page.getByRole('button', { name: /2 members · .*, Draft: Half a thought, North$/ })).toBeVisible();
+
+  expect(await deviceStorage(page)).toContain('Anyone about?');
+  neighbour.send({ type: 'delete', id });
+  await expect.poll(() => deviceStorage(page), 'a closed room forgets too').not.toContain('Anyone about?');
   neighbour.close();
 });
 

@@ -21,6 +21,19 @@ export async function say(page, text) {
 
 export const longPress = (target) => target.click({ delay: 600 });
 
+/** With a finger, which Playwright can only tap with. */
+export async function swipeLeft(target) {
+  // Waits until it has come to rest.
+  await target.hover();
+  const { x, y, width } = await target.boundingBox();
+  const browser = await target.page().context().newCDPSession(target.page());
+  const touch = (type, ...touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  for (let moved = 0; moved <= 100; moved += 20) {
+    await touch(moved ? 'touchMove' : 'touchStart', { x: x + width - 20 - moved, y: y + 20 });
+  }
+  await touch('touchEnd');
+}
+
 export async function attachPhoto(page, buffer) {
   await press(page, 'Add a photo or place');
   const chooser = page.waitForEvent('filechooser');

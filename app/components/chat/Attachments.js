@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
 import { setDraftPhoto } from '../../services/composing';
 import { changeDraft } from '../../stores/chatDrafts';
+import { toast } from '../../stores/dialogs';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import Quote from './Quote';
@@ -22,18 +23,31 @@ function Attachment({ removeLabel, onRemove, children }) {
 export default function Attachments({ cell, draft: { replyToId, photo, placeId } }) {
   const styles = useStyles();
   if (!replyToId && !photo && !placeId) return null;
+
+  // A draft outlives a browser's reload, or a phone's clearing of its cache, and its photo does not.
+  function dropLostPhoto() {
+    setDraftPhoto(cell, null);
+    toast('The photo is no longer on this device. Add it again.');
+  }
+
   return (
     // On a small phone with the keyboard up, these give way to the input.
     <ScrollView keyboardShouldPersistTaps="always" style={styles.tray} contentContainerStyle={styles.stack}>
       {replyToId && (
         <Attachment removeLabel="Cancel reply" onRemove={() => changeDraft(cell, { replyToId: null })}>
-          <Quote id={replyToId} prefix="Replying to " />
+          <Quote id={replyToId} isDraft />
         </Attachment>
       )}
       {photo && (
         <Attachment removeLabel="Remove photo" onRemove={() => setDraftPhoto(cell, null)}>
           <View style={styles.photo}>
-            <Image source={photo.uri} cachePolicy="none" accessibilityLabel="Your photo" style={styles.thumbnail} />
+            <Image
+              source={photo.uri}
+              cachePolicy="none"
+              accessibilityLabel="Your photo"
+              onError={dropLostPhoto}
+              style={styles.thumbnail}
+            />
             <Text variant="caption" tone="secondary" style={styles.content}>
               Location data removed
             </Text>

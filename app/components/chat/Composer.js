@@ -4,6 +4,7 @@ import { Platform, TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { sendDraft } from '../../services/composing';
 import { changeDraft, draftFor, useChatDrafts } from '../../stores/chatDrafts';
+import { grown } from '../../utils/grown';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import { offerAttachments } from './attachmentActions';
@@ -11,6 +12,7 @@ import Attachments from './Attachments';
 import ComposerBar from './ComposerBar';
 
 const COUNT_DOWN_FROM = 100;
+const MOST_GROWTH = 1.6;
 const ON_WEB = Platform.OS === 'web';
 
 function Countdown({ text, fits }) {
@@ -60,14 +62,14 @@ export default function Composer({ cell, inputRef, onSent }) {
           multiline
           aria-label="Message"
           aria-invalid={!fits}
-          placeholder="Message this area"
+          placeholder="Message"
           value={draft.text}
           onChangeText={(typed) => changeDraft(cell, { text: typed })}
           keyboardAppearance={name}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MOST_GROWTH}
           placeholderTextColor={colors.faint}
           selectionColor={colors.accent}
-          style={[styles.input, !fits && styles.tooLong]}
+          style={grown([styles.input, !fits && styles.tooLong], MOST_GROWTH)}
           {...(ON_WEB && { rows: 1, onKeyPress: sendOnEnter })}
         />
         <IconButton

@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useSendObstacle } from '../../hooks/useChat';
 import { serverUrl } from '../../services/api';
@@ -11,6 +12,10 @@ import ComposerOff from './ComposerOff';
 import MessageList from './MessageList';
 import { RoomContext } from './roomContext';
 
+// A sheet that is closing hands the focus back to where it came from. On Android it is a window, and until that has
+// gone the system will not raise the keyboard for another.
+const SHEET_GONE = Platform.OS === 'android' ? 200 : 0;
+
 /** A room's messages and its composer, and the few things that one asks of the other. */
 export default function Conversation({ room, lastReadId }) {
   const list = useRef(null);
@@ -21,8 +26,7 @@ export default function Conversation({ room, lastReadId }) {
   const viewed = useStore(room.history.store, ({ messages }) => viewedId && findMessage(messages, viewedId));
 
   const shared = useMemo(() => {
-    // A sheet that is closing hands the focus back to where it came from, so this has to come after.
-    const focusInput = () => setTimeout(() => input.current?.focus());
+    const focusInput = () => setTimeout(() => input.current?.focus(), SHEET_GONE);
     return {
       room,
       viewPhoto: setViewedId,

@@ -1,26 +1,22 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
 import { serverUrl } from '../../services/api';
 import { useNetwork } from '../../stores/network';
+import { photoShape } from '../../utils/photoShape';
 import Icon from '../Icon';
 import Text from '../Text';
 
-const WIDEST = 248;
-// What the avatar, the margins and the note beside a bubble take.
-const AROUND = 124;
-
-/** A photo in a frame of fixed shape, so that loading it moves nothing. It is held in memory only, never on disk. */
+/** A photo in a frame that already has its shape, so that loading it moves nothing. It is held in memory only, never on disk. */
 export default function MessagePhoto({ rowKey, message: { photo, imageUrl }, entry, strength }) {
   const styles = useStyles();
-  const width = Math.min(WIDEST, useWindowDimensions().width - AROUND);
   const offline = useNetwork((network) => network.offline);
   const [wasBroken, setBroken] = useState(false);
   const percent = Math.round((entry?.progress ?? 0) * 100);
 
   return (
-    <View style={[styles.frame, { width }]}>
+    <View style={[styles.frame, { aspectRatio: photoShape({ photo, url: imageUrl }) }]}>
       <Icon name="image-outline" size={32} tone="faint" />
       <Image
         // A photo that failed to load gets another go when the network changes.
@@ -46,8 +42,7 @@ export default function MessagePhoto({ rowKey, message: { photo, imageUrl }, ent
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   frame: {
-    minWidth: '100%',
-    aspectRatio: 4 / 3,
+    width: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.page,

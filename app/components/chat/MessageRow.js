@@ -1,5 +1,6 @@
-import { memo, use } from 'react';
+import { memo, use, useCallback } from 'react';
 import { View } from 'react-native';
+import { useSendObstacle } from '../../hooks/useChat';
 import { useClockValue } from '../../hooks/useClockValue';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { dayName, lastMinutes, timeOfDay } from '../../utils/chatWords';
@@ -11,6 +12,7 @@ import Bubble from './Bubble';
 import { offerActions } from './messageActions';
 import NotSent from './NotSent';
 import { RoomContext } from './roomContext';
+import SwipeToReply from './SwipeToReply';
 
 const AVATAR = 32;
 
@@ -75,6 +77,8 @@ function MessageRow({ rowKey, message, entry, isOwn, startsDay, startsUnread, st
   const delivery = isOwn && (entry ? (entry.failure ? 'not sent' : 'sending') : 'sent');
   const shared = use(RoomContext);
   const onOptions = () => offerActions({ message, entry, isOwn, ...shared });
+  const canReply = useSendObstacle(shared.room.cell) === null && !entry;
+  const onReply = useCallback(() => shared.reply(message.id), [shared, message.id]);
   const time = timeOfDay(message.createdAt);
   const details = [time, delivery, minutesLeft && `${minutesLeft} min left`].filter(Boolean).join(', ');
 
@@ -91,7 +95,11 @@ function MessageRow({ rowKey, message, entry, isOwn, startsDay, startsUnread, st
           </Text>
         </View>
       )}
-      <View style={[styles.line, isOwn && styles.ownLine, highlighted && styles.highlighted]}>
+      <SwipeToReply
+        enabled={canReply}
+        onReply={onReply}
+        style={[styles.line, isOwn && styles.ownLine, highlighted && styles.highlighted]}
+      >
         {!isOwn && (
           <View style={styles.gutter}>
             {startsGroup && (
@@ -111,7 +119,7 @@ function MessageRow({ rowKey, message, entry, isOwn, startsDay, startsUnread, st
           )}
           <Status minutesLeft={minutesLeft} delivery={delivery} />
         </View>
-      </View>
+      </SwipeToReply>
       {entry?.failure && <NotSent entry={entry} />}
     </View>
   );

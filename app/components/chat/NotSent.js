@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSendObstacle } from '../../hooks/useChat';
 import { makeStyles } from '../../hooks/useTheme';
 import Button from '../Button';
-import Text from '../Text';
+import Problem from '../Problem';
 import { unsentActions } from './messageActions';
 import { RoomContext } from './roomContext';
 
@@ -14,9 +14,9 @@ export default function NotSent({ entry }) {
   const canSend = useSendObstacle(room.cell) === null;
   return (
     <View style={styles.note}>
-      <Text role="alert" variant="caption" tone="danger" style={styles.reason}>
+      <Problem variant="caption" style={styles.reason}>
         {`Not sent. ${entry.failure.message}`}
-      </Text>
+      </Problem>
       <View style={styles.actions}>
         {unsentActions({ entry, edit, canSend })
           .slice(0, 2)
@@ -31,5 +31,5 @@ export default function NotSent({ entry }) {
 const useStyles = makeStyles(({ space }) => ({
   note: { alignItems: 'flex-end', paddingTop: 2 },
   reason: { paddingLeft: 64, paddingRight: space.lg, textAlign: 'right' },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 }));

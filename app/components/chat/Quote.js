@@ -3,15 +3,17 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { makeStyles } from '../../hooks/useTheme';
 import { quotedMessage } from '../../services/chat/history';
+import { useSession } from '../../stores/session';
 import { gist } from '../../utils/chatWords';
 import Text from '../Text';
 import { RoomContext } from './roomContext';
 
 /** The message that a reply refers to. Its words are read from the original each time, so they end with it. */
-export default function Quote({ id, prefix = '', onAccent = false }) {
+export default function Quote({ id, isDraft = false, onAccent = false }) {
   const styles = useStyles();
   const { history } = use(RoomContext).room;
   const quoted = useStore(history.store, (state) => quotedMessage(state, id));
+  const isOwn = useSession(({ user }) => user?.id) === quoted?.senderId;
   useEffect(() => history.wantQuote(id), [history, id]);
 
   return (
@@ -20,7 +22,7 @@ export default function Quote({ id, prefix = '', onAccent = false }) {
       <View style={styles.words}>
         {quoted && (
           <Text variant="caption" tone={onAccent ? 'onAccent' : 'text'} numberOfLines={1} selectable={false}>
-            {prefix + quoted.handle}
+            {isDraft ? `Replying to ${isOwn ? 'yourself' : quoted.handle}` : isOwn ? 'You' : quoted.handle}
           </Text>
         )}
         <Text
@@ -42,7 +44,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     flexDirection: 'row',
     gap: space.sm,
     paddingHorizontal: 10,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
   },
   bar: { width: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
   idleBar: { backgroundColor: colors.border },

@@ -15,7 +15,9 @@ export default function RoomHeader({ room: { cell, status }, label, memberCount 
   const subtitle = {
     connecting: 'Connecting…',
     down: 'Reconnecting…',
-    live: [memberCount !== null && members(Math.max(1, memberCount)), whereabouts].filter(Boolean).join(' · '),
+    live: [memberCount !== null && members(Math.max(isNear ? 1 : 0, memberCount)), whereabouts]
+      .filter(Boolean)
+      .join(' · '),
   }[connection];
 
   return (

@@ -42,16 +42,12 @@ export default function RoomRow({ room, centre }) {
       onPress={() => navigation.navigate('ChatRoom', { cell: id })}
       style={[styles.row, isOwn && styles.own]}
     >
-      <AreaGrid centre={centre} cell={id} size={isOwn ? 56 : 40} />
+      <AreaGrid centre={centre} cell={id} size={isOwn ? 48 : 40} />
       <View style={styles.words}>
-        <Text variant={isOwn ? 'title' : 'strong'} numberOfLines={isOwn ? 2 : 1} style={styles.start}>
+        <Text variant={isOwn ? 'title' : 'strong'} style={styles.start}>
           {label}
         </Text>
-        {facts ? (
-          <Text tone={activity ? 'secondary' : 'faint'} numberOfLines={2}>
-            {facts}
-          </Text>
-        ) : null}
+        {facts ? <Text tone={activity ? 'secondary' : 'faint'}>{facts}</Text> : null}
         {looseEnd && (
           <Text variant="label" tone={looseEnd.tone} numberOfLines={1}>
             {looseEnd.text}
@@ -71,7 +67,7 @@ const useStyles = makeStyles(({ space }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  own: { gap: space.lg, paddingVertical: space.lg },
+  own: { paddingVertical: space.lg },
   words: { flex: 1 },
   start: { textAlign: 'left' },
 }));

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { CATEGORY_LOOKS } from '../../constants/categories';
+import { BAR_GROWTH } from '../../constants/theme';
 import { usePlace } from '../../hooks/usePlace';
 import { makeStyles } from '../../hooks/useTheme';
 import Icon from '../Icon';
 import CategoryDisc from '../places/CategoryDisc';
 import Text from '../Text';
 
-/** A place inside a message, with its live score. It has one height whether or not the place has loaded. */
+/** A place inside a message, with its live score. Unless its name is long, loading does not change its height. */
 export default function SharedPlace({ id }) {
   const styles = useStyles();
   const { place, error } = usePlace(id);
@@ -24,11 +25,17 @@ export default function SharedPlace({ id }) {
     <View style={styles.card}>
       <CategoryDisc place={place} />
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1} selectable={false} style={styles.name}>
+        <Text
+          variant="label"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_GROWTH}
+          selectable={false}
+          style={styles.name}
+        >
           {place.name}
         </Text>
         <View style={styles.facts}>
-          <Text variant="overline" tone="accentText" selectable={false}>
+          <Text variant="overline" tone="accentText" maxFontSizeMultiplier={BAR_GROWTH} selectable={false}>
             {CATEGORY_LOOKS[place.category].title}
           </Text>
           {place.trendScore > 0 && (

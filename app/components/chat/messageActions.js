@@ -7,15 +7,15 @@ import { blockPerson, reportItem } from '../../services/safety';
 import { confirm, showActions, toast, useDialogs } from '../../stores/dialogs';
 import { usePosition } from '../../stores/position';
 import { useSession } from '../../stores/session';
-import { countdown, timeOfDay } from '../../utils/chatWords';
+import { countdown, excerpt, timeOfDay } from '../../utils/chatWords';
 import { sendObstacle } from '../../utils/rooms';
 import Text from '../Text';
 
 /** The only thing on screen that redraws every second. */
-function Lifetime({ expiresAt }) {
+function Lifetime({ byline, expiresAt }) {
   return (
     <>
-      {'Disappears in '}
+      {`${byline}\nDisappears in `}
       <Text role="timer" variant="label" tone="accentText" style={styles.digits}>
         {useClockValue((now) => countdown(expiresAt - now))}
       </Text>
@@ -92,13 +92,18 @@ export function offerActions(context) {
   if (entry) {
     return showUntil(chatClient().outbox.store, ({ entries }) => !entries.some(({ id }) => id === entry.id), {
       title: entry.failure ? 'Not sent' : 'Sending…',
-      message: entry.failure?.message ?? 'It waits up to 5 minutes for a connection.',
+      message: entry.failure?.message ?? 'It goes as soon as it can, and waits up to 5 minutes.',
       actions: unsentActions({ ...context, canSend }),
     });
   }
   return showUntil(room.history.store, ({ messages }) => !findMessage(messages, message.id), {
-    title: `${isOwn ? 'You' : message.handle}, ${timeOfDay(message.createdAt)}`,
-    message: <Lifetime expiresAt={message.expiresAt} />,
+    title: excerpt(message),
+    message: (
+      <Lifetime
+        byline={`${isOwn ? 'You' : message.handle}, ${timeOfDay(message.createdAt)}`}
+        expiresAt={message.expiresAt}
+      />
+    ),
     actions: sentActions({ ...context, canSend }),
   });
 }
