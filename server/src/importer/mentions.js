@@ -17,15 +17,18 @@ export function createMentions() {
       const cell = cellAt({ lat, lon });
       if (!namesByCell.has(cell)) namesByCell.set(cell, new Map());
       const counts = namesByCell.get(cell);
-      counts.set(name, (counts.get(name) ?? 0) + 1);
+      const words = asWords(name);
+      counts.set(words, (counts.get(words) ?? 0) + 1);
     },
 
-    /** How many objects in and beside a neighbourhood's cell have its name in theirs. */
-    of({ name, cell }) {
+    /** How many objects in and beside a neighbourhood's cell have its name in theirs, itself included. */
+    of({ name, kind, cell }) {
+      // Much is named after a town, and its name says the least about where in it one is.
+      if (kind === 'town') return 0;
       const words = asWords(name);
       return [cell, ...neighbours(cell)]
         .flatMap((near) => [...(namesByCell.get(near) ?? [])])
-        .reduce((sum, [other, count]) => sum + (asWords(other).includes(words) ? count : 0), 0);
+        .reduce((sum, [other, count]) => sum + (other.includes(words) ? count : 0), 0);
     },
   };
 }

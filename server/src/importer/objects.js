@@ -1,4 +1,5 @@
 import { stat } from 'node:fs/promises';
+import { OperatorError } from '../errors.js';
 import { detectFormat } from './formats/detect.js';
 import { listOf, objectFromFeature, tagsFrom } from './geojson.js';
 import { createNodeIndex } from './node-index.js';
@@ -70,6 +71,10 @@ export async function readObjects(path, { isWanted, onObject, onProgress }) {
     else if (element.type === 'Feature') {
       const object = objectFromFeature(element);
       if (isWanted(object.tags)) onObject(object);
+    } else if (!['way', 'area'].includes(element.type) && wantedTags(element)) {
+      // Overpass's areas only repeat a way or a relation. Anything else would be lost without a word.
+      const [id, type] = [element.id, element.type].map((value) => JSON.stringify(value ?? null));
+      throw new OperatorError(`its element ${id} has the type ${type}, and not "node", "way" or "relation".`);
     }
   }
 

@@ -3,10 +3,18 @@ import { sql } from 'kysely';
 
 const column = (rows, key) => rows.map((row) => row[key]);
 
+/** Runs a statement that writes to these places. They are locked in the order that rescoring takes, or the two could deadlock. */
+const writePlaces = (db, rows, statement) =>
+  db.transaction().execute(async (trx) => {
+    const sourceIds = column(rows, 'sourceId');
+    await sql`select from places where source_id = any(${sourceIds}) order by id for no key update`.execute(trx);
+    return statement.execute(trx);
+  });
+
 /** Adds new places and brings known ones up to date. A known place keeps its id, and so its check-ins and reviews. */
 export async function savePlaces(db, rows) {
   const ids = rows.map(() => randomUUID());
-  const { rows: written } = await sql`
+  const upsert = sql`
     insert into places (id, source_id, name, search_names, category, lat, lon, cell)
     select * from unnest(
       ${ids}::text[], ${column(rows, 'sourceId')}::text[], ${column(rows, 'name')}::text[],
@@ -17,17 +25,17 @@ export async function savePlaces(db, rows) {
       lat = excluded.lat, lon = excluded.lon, cell = excluded.cell, retired = false
     where (places.name, places.search_names, places.category, places.lat, places.lon, places.retired)
       <> (excluded.name, excluded.search_names, excluded.category, excluded.lat, excluded.lon, false)
-    returning id`.execute(db);
+    returning id`;
+  const { rows: written } = await writePlaces(db, rows, upsert);
   const fresh = new Set(ids);
   const added = written.filter(({ id }) => fresh.has(id)).length;
   return { added, updated: written.length - added, unchanged: rows.length - written.length };
 }
 
-/** Takes places off the map that an earlier file had, and that have since closed or become sensitive. Gives the count. */
+/** Takes places off the map if they are on it, and gives their count. */
 export async function retirePlaces(db, rows) {
-  const { numAffectedRows } = await sql`
-    update places set retired = true where not retired and source_id = any(${column(rows, 'sourceId')})`.execute(db);
-  return Number(numAffectedRows);
+  const update = sql`update places set retired = true where not retired and source_id = any(${column(rows, 'sourceId')})`;
+  return Number((await writePlaces(db, rows, update)).numAffectedRows);
 }
 
 export const saveNeighbourhoods = (db, rows) =>
@@ -54,15 +62,12 @@ export const recordSources = (db, { id, name }, table, rows) =>
 
 /** Retires the places, and forgets the neighbourhoods, that only earlier files of this name had. Gives the count. */
 export async function retireMissing(db, { id, name }) {
-  const { rows } = await sql`
-    with missing as (
-      delete from import_sources where file_name = ${name} and import_id <> ${id} returning kind, source_id
-    ), forgotten as (
-      delete from neighbourhoods where source_id in (select source_id from missing where kind = 'neighbourhoods')
-    ), retired as (
-      update places set retired = true
-      where not retired and source_id in (select source_id from missing where kind = 'places') returning 1
-    )
-    select count(*) as count from retired`.execute(db);
-  return rows[0].count;
+  const missing = sql`from import_sources where file_name = ${name} and import_id <> ${id}`;
+  const { rows } = await sql`select source_id ${missing} and kind = 'places'`.execute(db);
+  const retired = await retirePlaces(db, rows);
+  await sql`with forgotten as (delete ${missing} returning kind, source_id)
+    delete from neighbourhoods where source_id in (select source_id from forgotten where kind = 'neighbourhoods')`.execute(
+    db,
+  );
+  return retired;
 }

@@ -137,6 +137,7 @@ const BAD_FILES = [
   ['other JSON', { name: 'package', version: 1 }, /neither "elements" nor "features"/],
   ['an empty result', { elements: [] }, /no map objects/],
   ['GeoJSON with other columns', feature('Point', [10, 45], { Kind: 'Café' }), /OpenStreetMap tags/],
+  ['a misspelt type', { elements: [{ type: 'Node', id: 7, tags: CAFE }] }, /element 7 has the type "Node"/],
   ['broken JSON', '{"elements": [{"id": 1,}]}', /not valid near byte 23/],
   ['broken XML', '<osm>\n<node id="1"></way></osm>', /damaged \(line 2/],
   ['a broken block', asPbf(TOWN).fill(7, 150, 170), /damaged/],

@@ -21,6 +21,7 @@ const admin = (...words) =>
 test("the test town's landmarks are as it says", async () => {
   const rows = await importTestTown(server.site);
   for (const [key, landmark] of Object.entries(LANDMARKS)) assert.deepEqual({ ...rows[key], ...landmark }, rows[key]);
+  assert.equal(await server.site.chat.rooms.label(rows.cafe.cell), 'Old Market');
 });
 
 test('a newer file updates a place and keeps its id, check-ins and reviews', async () => {
