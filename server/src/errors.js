@@ -10,11 +10,15 @@ export const invalid = (message) => new Refusal(400, 'invalid', message);
 export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in to continue.');
 export const notFound = (what = 'That') => new Refusal(404, 'not_found', `${what} was not found.`);
 export const tooLarge = (message) => new Refusal(413, 'too_large', message);
+export const notJson = () => new Refusal(415, 'unsupported', 'Send the body as application/json.');
 
 export const suspended = () =>
   new Refusal(403, 'suspended', 'Your account is suspended. You can read, but not post.', { status: 'suspended' });
 
 export const locationRequired = () => new Refusal(409, 'location_required', 'Turn on location to do that.');
+
+export const tooSoon = (message, retryAt) =>
+  new Refusal(409, 'too_soon', message, { retryAt: new Date(retryAt).toISOString() });
 
 export const rateLimited = (retryAfterMs) =>
   new Refusal(429, 'rate_limited', 'That was too quick. Try again in a moment.', { retryAfterMs });

@@ -8,7 +8,7 @@ export const RoomActivity = z.object({
   messagesLastHour: Count,
 });
 
-export const Room = RoomActivity.extend({ centerLat: z.number(), centerLon: z.number(), label: z.string() });
+const Room = RoomActivity.extend({ centerLat: z.number(), centerLon: z.number(), label: z.string() });
 
 export const Message = z.object({
   id: Id,

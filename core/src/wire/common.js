@@ -15,7 +15,7 @@ export function endpoint(route, parts) {
   return { method, path, access: 'member', reply: Done, ...parts };
 }
 
-export const Done = z.object({ ok: z.literal(true) });
+const Done = z.object({ ok: z.literal(true) });
 
 /** ISO 8601 on the wire, epoch milliseconds in memory. */
 export const Time = z.codec(z.iso.datetime(), z.number(), {
@@ -26,7 +26,7 @@ export const Time = z.codec(z.iso.datetime(), z.number(), {
 export const Id = z.string().regex(/^[\w-]{1,64}$/, 'That is not an id.');
 export const ById = z.object({ id: Id });
 export const Count = z.int().nonnegative();
-export const Cell = z.string().regex(CELL_PATTERN, 'A cell is a geohash of six characters.');
+export const Cell = z.string().toLowerCase().regex(CELL_PATTERN, 'A cell is a geohash of six characters.');
 export const Category = z.enum(CATEGORIES);
 export const Position = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
 export const MediaUrl = z.string().regex(/^\/media\/[\w-]{1,64}\.\w{1,5}$/, 'Use a URL that POST /media gave you.');
@@ -34,6 +34,8 @@ export const ClientId = z.string().min(1).max(128).refine(isStorable);
 
 /** A query parameter that may be absent or empty, as in `?cell=&category=`. */
 export const optionalParam = (schema) => z.preprocess((value) => (value === '' ? undefined : value), schema.optional());
+
+export const Page = z.object({ before: optionalParam(Id) });
 
 /** Text that a person typed, of at most `most` characters as a reader counts them. */
 export const typedText = (most) =>

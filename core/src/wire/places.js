@@ -19,7 +19,7 @@ export const Place = z.object({
   direction: Direction,
 });
 
-export const PlaceDetail = Place.extend({
+const PlaceDetail = Place.extend({
   checkins3h: Count,
   posts24h: Count,
   // Check-ins in each of the last 24 hours, oldest first. Null below five different visitors.

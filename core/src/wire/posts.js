@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { POST_LENGTH } from '../limits.js';
-import { ById, Cell, ClientId, Count, Id, MediaUrl, Time, endpoint, optionalParam, typedText } from './common.js';
+import { ById, Cell, ClientId, Count, Id, MediaUrl, Page, Time, endpoint, optionalParam, typedText } from './common.js';
 
-export const Post = z.object({
+const Post = z.object({
   id: Id,
   authorId: Id,
   handle: z.string(),
@@ -23,7 +23,6 @@ export const Post = z.object({
   status: z.enum(['visible', 'hidden', 'expired', 'deleted']),
 });
 
-const Page = z.object({ before: optionalParam(Id) });
 const Posts = z.object({ posts: z.array(Post), hasMore: z.boolean(), serverTime: Time });
 const Likes = Post.pick({ likeCount: true, liked: true });
 

@@ -14,7 +14,8 @@ export const registerDevice = endpoint('POST /devices', {
   summary: "Register this session's push token and what it wants to hear about",
   body: z.object({
     token: z.string().min(1).max(4096).refine(isStorable),
-    platform: z.enum(['ios', 'android', 'web']),
+    // The app says ios, android or web. Only the operator's relay reads it.
+    platform: z.string().regex(/^[\w-]{1,32}$/, 'A platform is one word, such as ios, android or web.'),
     notifyChats: z.boolean(),
     notifyBadges: z.boolean(),
     notifyNearby: z.boolean(),

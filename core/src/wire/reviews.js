@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { REVIEW_LENGTH } from '../limits.js';
-import { ById, Id, Time, endpoint, optionalParam, typedText } from './common.js';
+import { ById, Id, Page, Time, endpoint, typedText } from './common.js';
 
 const Stars = z.int().min(1).max(5);
 
-export const Review = z.object({
+const Review = z.object({
   id: Id,
   userId: Id,
   handle: z.string(),
@@ -20,13 +20,12 @@ export const Review = z.object({
   updatedAt: Time,
 });
 
-const Page = z.object({ before: optionalParam(Id) });
 const Reviews = z.object({ reviews: z.array(Review), hasMore: z.boolean() });
 
 export const saveReview = endpoint('PUT /reviews', {
   summary: "Write or replace the caller's one review of a place",
   access: 'active',
-  body: z.object({ placeId: Id, stars: Stars, text: typedText(REVIEW_LENGTH).default('') }),
+  body: z.object({ placeId: Id, stars: Stars, text: typedText(REVIEW_LENGTH).nullish() }),
   reply: Review,
 });
 

@@ -3,12 +3,10 @@ import { Id, Time, endpoint } from './common.js';
 
 export const REPORT_REASONS = ['spam', 'harassment', 'hate', 'sexual', 'violence', 'other'];
 
-export const TargetType = z.enum(['post', 'message', 'review', 'user']);
-
 export const Report = z.object({
   id: Id,
   reporterId: Id,
-  targetType: TargetType,
+  targetType: z.enum(['post', 'message', 'review', 'user']),
   targetId: Id,
   reason: z.enum(REPORT_REASONS),
   createdAt: Time,

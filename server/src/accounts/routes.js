@@ -1,6 +1,5 @@
 import formbody from '@fastify/formbody';
 import { createMe, deleteMe, exchangeToken, getMe, signOut, updateMe } from '@hereabouts/core/wire/accounts';
-import { Refusal } from '../errors.js';
 import { sendFailure, toRefusal } from '../http/failures.js';
 import { tokenError } from './grants.js';
 
@@ -9,7 +8,7 @@ const GRANT_TYPES = ['authorization_code', 'refresh_token'];
 /** RFC 6749 wants a 400 with `error` for a request that cannot be read, whatever is wrong with it. */
 function asTokenError(error, grantType) {
   const { status, message } = toRefusal(error);
-  if (error instanceof Refusal || status >= 500) return error;
+  if (error.details?.error || [403, 429].includes(status) || status >= 500) return error;
   return grantType && typeof grantType === 'string' && !GRANT_TYPES.includes(grantType)
     ? tokenError('unsupported_grant_type', `Use ${GRANT_TYPES.join(' or ')}.`)
     : tokenError('invalid_request', message);

@@ -17,8 +17,14 @@ export function createUsers({ db, bus, clock }) {
     /** Call after committing any change to a user's row. */
     changed: (id) => cache.drop(id),
 
+    /** It passes over a user who is leaving, so that a request under way cannot put back what deletion has wiped. */
     async update(id, fields) {
-      await db.updateTable('users').set(fields).where('id', '=', id).execute();
+      await db
+        .updateTable('users')
+        .set(fields)
+        .where('id', '=', id)
+        .where('status', '!=', 'deletionRequested')
+        .execute();
       await cache.drop(id);
     },
 

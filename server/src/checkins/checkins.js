@@ -2,19 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { metresBetween } from '@hereabouts/core/distance';
 import { CHECK_IN_INTERVAL, CHECK_IN_RADIUS_M } from '@hereabouts/core/limits';
 import { TREND_WINDOW } from '@hereabouts/core/trend';
-import { writeAs } from '../accounts/write-as.js';
-import { Refusal, notFound, suspended } from '../errors.js';
+import { publishAs } from '../accounts/write-as.js';
+import { Refusal, notFound, tooSoon } from '../errors.js';
 import { hourlyCheckins } from '../places/chart.js';
 
 // Rounded up, so that a refusal never reads "150 m".
 const tooFar = (metres) =>
   new Refusal(422, 'too_far', `Get within ${CHECK_IN_RADIUS_M} m of the place to check in.`, {
     distanceM: Math.ceil(metres),
-  });
-
-const tooSoon = (retryAt) =>
-  new Refusal(409, 'too_soon', 'You can check in at a place once every 4 hours.', {
-    retryAt: new Date(retryAt).toISOString(),
   });
 
 export function createCheckins(site) {
@@ -33,9 +28,8 @@ export function createCheckins(site) {
 
   /** The check-in, its points and the place's score are committed together. The position never gets this far. */
   async function record(trx, user, placeId) {
-    if (user.status === 'suspended') throw suspended();
     const retryAt = await nextAllowedAt(user.id, placeId, trx);
-    if (retryAt) throw tooSoon(retryAt);
+    if (retryAt) throw tooSoon('You can check in at a place once every 4 hours.', retryAt);
 
     const at = clock.now();
     await trx.insertInto('checkins').values({ id: randomUUID(), userId: user.id, placeId, createdAt: at }).execute();
@@ -58,13 +52,13 @@ export function createCheckins(site) {
     nextAllowedAt,
 
     async checkIn(user, { placeId, lat, lon }) {
-      const found = await places.get(placeId);
-      if (!found || found.retired) throw notFound('That place');
+      const found = await places.existing(placeId);
+      if (found.retired) throw notFound('That place');
       const metres = metresBetween({ lat, lon }, found);
       // Negated, so that a position that is not a number is refused too.
       if (!(metres <= CHECK_IN_RADIUS_M)) throw tooFar(metres);
 
-      const { at, earned, place } = await writeAs(site, user.id, (trx, locked) => record(trx, locked, placeId));
+      const { at, earned, place } = await publishAs(site, user.id, (trx, locked) => record(trx, locked, placeId));
       await Promise.all([trends.announce([place]), earned.announce()]);
       return {
         pointsAwarded: earned.pointsAwarded,

@@ -1,5 +1,5 @@
 import { SECOND } from '@hereabouts/core/time';
-import { Refusal, invalid, notFound, tooLarge } from '../errors.js';
+import { Refusal, invalid, notFound, notJson, tooLarge } from '../errors.js';
 
 // Sockets that failed, and PostgreSQL's classes for a lost connection, a lack of resources and a shutdown.
 const OUTAGE_CODES = /^(ECONN\w+|EPIPE|ETIMEDOUT|EAI_AGAIN|ENOTFOUND|08\w{3}|53\w{3}|57P0\d)$/;
@@ -24,7 +24,7 @@ export function toRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.validation) return describeInvalid(error);
   if (error.statusCode === 413) return tooLarge('The request is too large.');
-  if (error.statusCode === 415) return new Refusal(415, 'unsupported', 'Send the body as application/json.');
+  if (error.statusCode === 415) return notJson();
   if (error.statusCode === 404) return notFound();
   if (error.statusCode >= 400 && error.statusCode < 500) return invalid('The request is malformed.');
   if (['ENOSPC', 'EDQUOT'].includes(error.code)) {

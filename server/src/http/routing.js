@@ -1,5 +1,6 @@
 import { Failure } from '@hereabouts/core/wire/common';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { notJson } from '../errors.js';
 import { guardFor } from './access.js';
 
 const DONE = { ok: true };
@@ -18,7 +19,10 @@ export function useEndpoints(app, site) {
   app.decorateRequest('sessionId', null);
   app.decorate('routeTable', []);
 
-  // Clients often name JSON on a request that has no body, such as a like.
+  // Clients often name a type on a request that has no body, such as a like. axios on Node names a form.
+  app.addContentTypeParser('*', ({ headers }, body, done) =>
+    done(headers['content-length'] > 0 || headers['transfer-encoding'] ? notJson() : null),
+  );
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null) : parseJson(request, text, done),

@@ -1,30 +1,12 @@
 import { createRequire } from 'node:module';
-import { BlockList, isIP } from 'node:net';
+import { isIP } from 'node:net';
 import { cellAt } from '@hereabouts/core/cells';
 import { MINUTE } from '@hereabouts/core/time';
 import { Position } from '@hereabouts/core/wire/common';
+import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
 import maxmind from 'maxmind';
 import { OperatorError } from '../errors.js';
-
-const PRIVATE_RANGES = {
-  ipv4: [
-    '0.0.0.0/8',
-    '10.0.0.0/8',
-    '100.64.0.0/10',
-    '127.0.0.0/8',
-    '169.254.0.0/16',
-    '172.16.0.0/12',
-    '192.168.0.0/16',
-  ],
-  ipv6: ['::/127', 'fc00::/7', 'fe80::/10'],
-};
-const privateAddresses = new BlockList();
-for (const [family, ranges] of Object.entries(PRIVATE_RANGES)) {
-  for (const [network, bits] of ranges.map((range) => range.split('/'))) {
-    privateAddresses.addSubnet(network, Number(bits), family);
-  }
-}
 
 /** DB-IP's two files take 63 and 71 MB. Each is read when a public address first needs it, and let go when idle. */
 function bundledReaders() {
@@ -64,14 +46,12 @@ export async function openIpLookup(ownFile) {
   const bundled = bundledReaders();
 
   return async (given = '') => {
-    // A server that listens on both families sees IPv4 callers in this form.
-    const address = given.replace(/^::ffff:(?=\d+\.)/i, '');
-    const version = isIP(address);
-    if (!version || version > own?.metadata.ipVersion) return undefined;
-    const family = `ipv${version}`;
+    if (!isIP(given)) return undefined;
+    // A server that listens on both families sees IPv4 callers as IPv6 addresses, which this undoes.
+    const address = ipaddr.process(given);
     // An operator's own file may well describe a private network.
-    if (!own && privateAddresses.check(address, family)) return undefined;
-    const record = (own ?? (await bundled(family))).get(address);
+    const isCovered = own ? address.kind() === 'ipv4' || own.metadata.ipVersion === 6 : address.range() === 'unicast';
+    const record = isCovered && (own ?? (await bundled(address.kind()))).get(address.toString());
     return record ? cityIn(record) : undefined;
   };
 }

@@ -2,7 +2,7 @@ import { cellAt } from '@hereabouts/core/cells';
 import { CITY_MOVE_INTERVAL } from '@hereabouts/core/limits';
 import { writeAs } from '../accounts/write-as.js';
 import { createCache } from '../cluster/cache.js';
-import { Refusal } from '../errors.js';
+import { tooSoon } from '../errors.js';
 import { cityAt } from './cities.js';
 import { openIpLookup } from './ip-lookup.js';
 import { findLargestCity } from './largest-city.js';
@@ -11,11 +11,6 @@ function homeAt(cell) {
   const { id, name, timeZone } = cityAt(cell);
   return { homeCity: name, homeCityId: id, timeZone };
 }
-
-const movedTooSoon = (retryAt) =>
-  new Refusal(409, 'too_soon', 'You can change your home city once every 30 days.', {
-    retryAt: new Date(retryAt).toISOString(),
-  });
 
 export async function createLocation(site) {
   const { db, bus, clock, config, users } = site;
@@ -47,7 +42,6 @@ export async function createLocation(site) {
       const here = { cell, cellAt: clock.now() };
       if (user.cell) await users.update(user.id, here);
       else await rehome(user.id, (locked) => (locked.cell ? here : { ...here, ...homeAt(cell) }));
-      if (cell !== user.cell) bus.publish('cell', { userId: user.id, cell });
       return cell;
     },
 
@@ -57,7 +51,7 @@ export async function createLocation(site) {
         const home = homeAt(users.freshCell(user));
         if (home.homeCityId === user.homeCityId) return null;
         const retryAt = (user.homeMovedAt ?? -Infinity) + CITY_MOVE_INTERVAL;
-        if (retryAt > clock.now()) throw movedTooSoon(retryAt);
+        if (retryAt > clock.now()) throw tooSoon('You can change your home city once every 30 days.', retryAt);
         return { ...home, homeMovedAt: clock.now() };
       });
       return users.get(userId);

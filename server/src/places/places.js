@@ -5,14 +5,22 @@ export function createPlaces(site) {
   const { db, clock, location, trending, trends } = site;
   const get = (id) => db.selectFrom('places').selectAll().where('id', '=', id).executeTakeFirst();
 
+  async function existing(id) {
+    const place = await get(id);
+    if (!place) throw notFound('That place');
+    return place;
+  }
+
   return {
     /** The place's row, retired or not. Undefined if there is none. */
     get,
 
+    /** The same, but a 404 if there is none. */
+    existing,
+
     /** A retired place keeps its page, since check-ins, posts and reviews still point at it. */
     async detail(id, viewer) {
-      const [place, nextCheckInAt] = await Promise.all([get(id), site.checkins.nextAllowedAt(viewer.id, id)]);
-      if (!place) throw notFound('That place');
+      const [place, nextCheckInAt] = await Promise.all([existing(id), site.checkins.nextAllowedAt(viewer.id, id)]);
       return { ...place, nextCheckInAt, hourlyCheckins: await hourlyCheckins(db, place, clock.now()) };
     },
 

@@ -1,7 +1,7 @@
 import { hasExpired, postExpiry } from '@hereabouts/core/expiry';
 import { PINNED_POSTS } from '@hereabouts/core/limits';
 import { sql } from 'kysely';
-import { writeAs } from '../accounts/write-as.js';
+import { publishAs, writeAs } from '../accounts/write-as.js';
 import { Refusal, invalid, notFound } from '../errors.js';
 import { timeOrderedId } from '../ids.js';
 import { isNearby } from '../places/nearby.js';
@@ -33,8 +33,7 @@ export function createPosts(site) {
   async function cellFor(author, placeId) {
     const cell = users.freshCell(author);
     if (!placeId) return cell;
-    const place = await site.places.get(placeId);
-    if (!place) throw notFound('That place');
+    const place = await site.places.existing(placeId);
     if (!(await isNearby(db, cell, place))) throw invalid('That place is not near enough to post at.');
     return place.cell;
   }
@@ -76,7 +75,7 @@ export function createPosts(site) {
       const repeat = await findRepeat(db, author.id, body.clientId);
       if (repeat) return repeat;
       const cell = await cellFor(author, body.placeId);
-      const { post, announce } = await writeAs(site, author.id, async (trx, user) => {
+      const { post, announce } = await publishAs(site, author.id, async (trx, user) => {
         const raced = await findRepeat(trx, user.id, body.clientId);
         return raced ? { post: raced } : insert(trx, user, { ...body, cell });
       });
@@ -87,7 +86,7 @@ export function createPosts(site) {
 
     /** Unpinning gives back the usual lifetime, counted from the post's creation, so an older post goes at once. */
     setPinned: (author, id, pinned) =>
-      writeAs(site, author.id, async (trx) => {
+      publishAs(site, author.id, async (trx) => {
         const post = await lockOwnPost(trx, author.id, id);
         if (pinned && !post.pinned) await checkPinLimit(trx, author.id);
         const expiresAt = postExpiry({ createdAt: post.createdAt, pinned });

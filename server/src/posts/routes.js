@@ -9,7 +9,6 @@ import {
   pinPost,
   unlikePost,
 } from '@hereabouts/core/wire/posts';
-import { notFound } from '../errors.js';
 
 const POSTING = { name: 'posts', burst: 60, interval: 10 * SECOND };
 
@@ -23,7 +22,7 @@ export function postRoutes(app, { posts, places, users }) {
   app.serve(getFeed, ({ user, query }) => posts.feed(user, users.viewedCell(user, query.cell), query.before));
   app.serve(getMyPosts, ({ user, query }) => posts.own(user, query.before));
   app.serve(getPlacePosts, async ({ user, params, query }) => {
-    if (!(await places.get(params.id))) throw notFound('That place');
+    await places.existing(params.id);
     return posts.atPlace(user, params.id, query.before);
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { writeAs } from '../accounts/write-as.js';
+import { publishAs, writeAs } from '../accounts/write-as.js';
 import { notFound } from '../errors.js';
 import { createReviewReading, readOwnReview, reviewVisibleTo } from './reading.js';
 
@@ -52,9 +52,10 @@ export function createReviews(site) {
     ...createReviewReading(site),
 
     /** Writes the author's one review of a place, or replaces it. An edit earns nothing and does not undo hiding. */
-    async save(author, { placeId, stars, text = '' }) {
-      if (!(await site.places.get(placeId))) throw notFound('That place');
-      const { review, announce } = await writeAs(site, author.id, async (trx, user) => {
+    async save(author, { placeId, stars, text: given }) {
+      const text = given ?? '';
+      await site.places.existing(placeId);
+      const { review, announce } = await publishAs(site, author.id, async (trx, user) => {
         const [id, at] = [randomUUID(), clock.now()];
         await trx
           .insertInto('reviews')

@@ -97,10 +97,22 @@ describe('posting', () => {
     assert.equal(existsSync(server.site.media.fileOf(made.mediaUrl)), false);
   });
 
+  test('a like may name any type for its empty body, and a cell may be in capitals', async () => {
+    const author = await emptyTown(server).resident();
+    const made = await post(author);
+    const asForm = { 'content-type': 'application/x-www-form-urlencoded' };
+    await ok(author.request('PUT', `/posts/${made.id}/like`, undefined, asForm));
+    assert.equal(await outcome(author.request('POST', '/posts', { text: 'Hello' }, asForm)), '415 unsupported');
+    const { posts } = await ok(author.get(`/feed?cell=${made.cell.toUpperCase()}`));
+    assert.equal(posts[0].likeCount, 1);
+  });
+
   test('a suspended user reads and deletes, but neither posts, pins nor likes', async () => {
     const author = await emptyTown(server).resident();
     const made = await post(author);
+    const asLetIn = await server.site.users.get(author.id);
     await server.site.users.update(author.id, { status: 'suspended' });
+    await assert.rejects(server.site.posts.create(asLetIn, { text: 'Overtaken' }), { code: 'suspended' });
     for (const request of [send(author), pin(author, made, true), author.put(`/posts/${made.id}/like`)]) {
       assert.equal(await outcome(request), '403 suspended');
     }

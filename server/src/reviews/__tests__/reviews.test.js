@@ -27,7 +27,8 @@ test('others get the date and no more, from the fields and from the id', async (
   const { place, people } = await placeWith(2);
   const [author, reader] = people;
   await server.site.users.update(author.id, { timeZone: 'Pacific/Auckland' });
-  const own = await review(author, place, 4);
+  const own = await review(author, place, 4, null);
+  assert.equal(own.text, '');
   assert.equal(own.createdAt, '2027-03-10T12:34:56.000Z');
   const [seen] = await listed(reader, place);
   assert.deepEqual([seen.createdAt, seen.updatedAt], Array(2).fill('2027-03-11T00:00:00.000Z'));
