@@ -1,6 +1,8 @@
 import { metresBetween } from '@hereabouts/core/distance';
+import { CHECK_IN_RADIUS_M } from '@hereabouts/core/limits';
 import { SECOND } from '@hereabouts/core/time';
 import { checkIn } from '@hereabouts/core/wire/places';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { refreshUser } from '../services/account';
 import { call, unlessApiError } from '../services/api';
@@ -13,6 +15,7 @@ import { checkInObstacle, comeBackWords, isTooRough } from '../utils/checkInObst
 import { useClockValue } from './useClockValue';
 
 const FIX_GOOD_FOR = 20 * SECOND;
+const MEASURE_EVERY = 5 * SECOND;
 
 async function send(place, fixQuery) {
   // Someone who opened the screen and then walked on is measured again.
@@ -33,7 +36,15 @@ export function useCheckIn(place, detail) {
   const pretend = usePosition((state) => state.pretend);
   const fixQuery = { queryKey: ['fix', permission, approximate, pretend], queryFn: () => freshFix(), gcTime: 0 };
   const sending = useMutation({ mutationFn: () => send(place, fixQuery) });
-  const locating = useQuery({ ...fixQuery, staleTime: 0, enabled: permission === 'granted' && sending.isIdle });
+  const isStillFar = (fix) => Boolean(fix) && !approximate && metresBetween(fix, place) > CHECK_IN_RADIUS_M;
+  const locating = useQuery({
+    ...fixQuery,
+    staleTime: 0,
+    enabled: useIsFocused() && permission === 'granted' && sending.isIdle,
+    // Someone who is walking there sees the distance fall, with nothing to press.
+    refetchInterval: ({ state }) => isStillFar(state.data) && MEASURE_EVERY,
+  });
+  const measuring = useMutation({ mutationFn: () => locating.refetch() });
 
   const fix = locating.isError ? undefined : locating.data;
   const refusal = sending.error?.details ?? {};
@@ -47,13 +58,13 @@ export function useCheckIn(place, detail) {
     distanceM,
     obstacle: checkInObstacle({ distanceM, rough, comeBack }),
     failure: locating.error ?? sending.error,
-    locating: locating.isFetching,
+    locating: measuring.isPending,
     sending: sending.isPending,
     earned: sending.data,
     confirm: () => sending.mutate(),
     measureAgain() {
       sending.reset();
-      locating.refetch();
+      measuring.mutate();
     },
   };
 }

@@ -8,6 +8,7 @@ import { buildScene, tapTarget } from '../components/map/scene/scene';
 import { useMapView } from '../stores/mapView';
 import { usePlaces } from '../stores/places';
 import { usePosition } from '../stores/position';
+import { isVague } from '../utils/checkInObstacle';
 import { useClockValue } from './useClockValue';
 import { useInFront } from './useInFront';
 import { useMapCamera } from './useMapCamera';
@@ -46,12 +47,24 @@ export function useLiveMap({ size, top, bottom, start, chosenId }) {
   const data = useMapPlaces({ camera, frame, category, chosenId });
   const { places, rooms } = data;
   const me = useInFront(usePosition, (state) => state.position);
+  const vague = useInFront(usePosition, isVague);
   const now = useClockValue((time) => Math.ceil(time / MINUTE) * MINUTE);
   const labelWidth = usePainter().painter?.labelWidth ?? unmeasured;
   const scene = useMemo(() => {
     if (!camera || !frame) return BARE;
-    return buildScene({ places, rooms, camera, frame, now, me, chosenId, labelWidth, covered: underControls(frame) });
-  }, [places, rooms, camera, frame, now, me, chosenId, labelWidth]);
+    return buildScene({
+      places,
+      rooms,
+      camera,
+      frame,
+      now,
+      me,
+      vague,
+      chosenId,
+      labelWidth,
+      covered: underControls(frame),
+    });
+  }, [places, rooms, camera, frame, now, me, vague, chosenId, labelWidth]);
 
   const risen = useInFront(usePlaces, (state) => state.risen);
   const pulses = useMemo(() => pulsesFor(scene.pins, risen, camera), [scene, risen, camera]);
@@ -70,6 +83,15 @@ export function useLiveMap({ size, top, bottom, start, chosenId }) {
     view.moveTo({ ...fitted, zoom: Math.min(ZOOM.full, Math.max(fitted.zoom, camera.zoom + 1)) });
   }
 
+  const onTap = (position) => open(tapTarget(scene, camera, position));
+
+  // On a phone every pin takes the taps on its picture, even one that leads nowhere.
+  function onPinPress(key) {
+    const pin = scene.pins.find((candidate) => candidate.key === key);
+    if (pin?.key === 'me') onTap(pin);
+    else open(pin);
+  }
+
   function listAll() {
     const markers = scene.pins.filter(({ look }) => look.kind !== 'label');
     const shown = markers.flatMap((pin) => pin.places ?? []).sort((a, b) => b.trendScore - a.trendScore);
@@ -83,11 +105,7 @@ export function useLiveMap({ size, top, bottom, start, chosenId }) {
     padding,
     scene,
     pulses,
-    gestures: {
-      onRest: view.onRest,
-      onPinPress: (key) => open(scene.pins.find((pin) => pin.key === key)),
-      onTap: (position) => open(tapTarget(scene, camera, position)),
-    },
+    gestures: { onRest: view.onRest, onPinPress, onTap },
     listed,
     listAll,
     list: setListed,

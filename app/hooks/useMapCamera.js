@@ -20,19 +20,17 @@ export function useMapCamera(start = null) {
 
   // A camera that was sent `forHome` gives way when home changes.
   const [sent, setSent] = useState(start && { camera: start });
-  const target = sent && (!sent.forHome || sent.forHome === home) ? sent.camera : home;
-  const [rest, setRest] = useState(null);
-  const camera = rest?.target === target ? rest.camera : target;
+  const heading = sent && (!sent.forHome || sent.forHome === home) ? sent.camera : home;
+  // Someone who has moved the map off its target must not be pulled back when their own cell changes.
+  const [moved, setMoved] = useState(null);
+  const { target, camera } = moved ?? { target: heading, camera: heading };
 
-  const moveTo = useCallback((to) => setSent({ camera: to }), []);
-  const recentre = () => setSent({ camera: { ...home }, forHome: home });
-
-  function onRest(reached) {
-    const arrived = isAt(reached, target, 1);
-    setRest(arrived ? null : { target, camera: reached });
-    // Someone who is looking elsewhere must not be pulled back when their own cell changes.
-    if (!arrived) setSent({ camera: target });
-  }
+  const moveTo = useCallback((to, forHome) => {
+    setSent({ camera: to, forHome });
+    setMoved(null);
+  }, []);
+  const recentre = () => moveTo({ ...home }, home);
+  const onRest = (reached) => setMoved(isAt(reached, target, 1) ? null : { target, camera: reached });
 
   return { target, camera, away: Boolean(camera && home) && !isAt(camera, home, 24), moveTo, recentre, onRest };
 }

@@ -6,7 +6,7 @@ export const Overlay = 'Overlay';
 export const Circle = 'Circle';
 
 /** The methods of the map's ref, for a test to set and to watch. */
-export const nativeCamera = { getCamera: jest.fn(), setCamera: jest.fn(), animateCamera: jest.fn() };
+export const nativeCamera = { getCamera: jest.fn(async () => null), setCamera: jest.fn(), animateCamera: jest.fn() };
 
 export default function MapView({ ref, ...props }) {
   useImperativeHandle(ref, () => nativeCamera);

@@ -25,6 +25,9 @@ export function comeBackWords(retryAt, now) {
 /** A fix that could be out by more than the limit says nothing about whether someone is within it. */
 export const isTooRough = ({ accuracy }) => accuracy > CHECK_IN_RADIUS_M;
 
+/** Whether the position in the store is too rough to say which places the user is at. */
+export const isVague = (state) => state.approximate || isTooRough(state);
+
 /** Why a check-in would be refused, as `{code, title, message}`, or null if it may go ahead. The server still decides. */
 export function checkInObstacle({ distanceM, rough, comeBack }) {
   if (comeBack) {
@@ -41,7 +44,7 @@ export function checkInObstacle({ distanceM, rough, comeBack }) {
     return {
       code: 'too_far',
       title: "You're too far to check in",
-      message: `You are ${checkInDistance(distanceM)} away. Get within ${CHECK_IN_RADIUS_M} m and try again.`,
+      message: `You are ${checkInDistance(distanceM)} away. Get within ${CHECK_IN_RADIUS_M} m to check in.`,
     };
   }
   return null;

@@ -15,8 +15,9 @@ import { locationNeed, usePosition } from '../stores/position';
 import { useSession } from '../stores/session';
 
 /** The one thing to do next, as a Button's props. */
-function nextStep({ earned, obstacle, failure, fix, locating, sending, confirm, measureAgain }, leave) {
+function nextStep({ earned, obstacle, failure, fix, locating, sending, confirm, measureAgain }, suspended, leave) {
   if (earned || obstacle?.code === 'too_soon') return { title: 'Done', onPress: leave };
+  if (suspended) return { title: 'Check in', icon: 'location', disabled: true };
   if (obstacle?.code === 'rough') {
     const ask = () => requestLocation({ precise: true }).then(measureAgain);
     return { title: 'Use precise location', icon: 'locate', busy: locating, onPress: ask };
@@ -31,7 +32,7 @@ function CheckIn({ place, detail, navigation }) {
   const suspended = useSession((session) => session.suspended);
   const refused = usePosition(locationNeed) === 'permission';
   const { earned, obstacle } = attempt;
-  const step = nextStep(attempt, () => navigation.goBack());
+  const step = nextStep(attempt, suspended, () => navigation.goBack());
 
   return (
     <Screen testID="Check-in">
@@ -48,7 +49,7 @@ function CheckIn({ place, detail, navigation }) {
         )}
       </ScrollBody>
       <ActionBar>
-        <Button {...step} disabled={step.disabled || suspended} />
+        <Button {...step} />
       </ActionBar>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import Icon from '../components/Icon';
 import Screen from '../components/Screen';
@@ -25,11 +26,11 @@ export default function ExploreScreen({ navigation }) {
   }
 
   return (
-    <Screen testID="Explore" onLayout={onLayout} style={{ overflow: 'hidden' }}>
+    <Screen testID="Explore" onLayout={onLayout} style={styles.screen}>
       <MapTopBar>
         <Tappable label="Search places" onPress={() => openFullMap({ focus: 'search' })} style={useSearchBoxStyle()}>
           <Icon name="search" size={18} tone="faint" />
-          <Text variant="reading" tone="faint" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="reading" tone="faint" numberOfLines={1} style={styles.hint}>
             Search places
           </Text>
         </Tappable>
@@ -56,3 +57,5 @@ export default function ExploreScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ screen: { overflow: 'hidden' }, hint: { flex: 1 } });

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import BackButton from '../components/BackButton';
 import Screen from '../components/Screen';
 import LiveMap from '../components/map/LiveMap';
@@ -17,6 +17,8 @@ import { useSize } from '../hooks/useSize';
 import { makeStyles, useTheme } from '../hooks/useTheme';
 import { useMapView } from '../stores/mapView';
 
+const closeUp = ({ lat, lon }) => ({ lat, lon, zoom: ZOOM.street });
+
 /** The whole-screen map. The param `placeId` opens it on that place, and `focus: 'search'` with the keyboard up. */
 export default function MapViewScreen({ route: { params } }) {
   const styles = useStyles();
@@ -31,14 +33,28 @@ export default function MapViewScreen({ route: { params } }) {
 
   const top = useTopBarHeight();
   const paddingBottom = useBottomSpace();
-  const start = useMapView((state) => state.handedCamera);
+  const handed = useMapView((state) => state.handedCamera);
+  const start = chosen ? closeUp(chosen) : handed;
   const map = useLiveMap({ size, top, bottom: Math.round(footer?.height ?? 0), start, chosenId: choice?.id });
 
   const { moveTo } = map;
   const { lat, lon } = chosen ?? {};
   useEffect(() => {
-    if (lat !== undefined) moveTo({ lat, lon, zoom: ZOOM.street });
+    if (lat !== undefined) moveTo(closeUp({ lat, lon }));
   }, [choice, lat, lon, moveTo]);
+
+  // Back leaves the results before it leaves the map.
+  const showsResults = searching && text.trim() !== '';
+  const closeResults = useCallback(() => {
+    Keyboard.dismiss();
+    setSearching(false);
+    return true;
+  }, []);
+  useEffect(() => {
+    if (!showsResults || Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', closeResults);
+    return () => listener.remove();
+  }, [showsResults, closeResults]);
 
   function type(typed) {
     setText(typed);
@@ -47,16 +63,15 @@ export default function MapViewScreen({ route: { params } }) {
   }
 
   function choose(place) {
-    Keyboard.dismiss();
-    setSearching(false);
+    closeResults();
+    setText(place.name);
     setChoice({ id: place.id });
   }
 
-  const showsResults = searching && text.trim() !== '';
   return (
     <Screen testID="Map View" onLayout={onLayout}>
       <MapTopBar bare={showsResults}>
-        <BackButton kind="floating" />
+        <BackButton kind="floating" {...(showsResults && { label: 'Back to the map', onPress: closeResults })} />
         <SearchBox
           autoFocus={params?.focus === 'search'}
           value={text}
@@ -67,7 +82,11 @@ export default function MapViewScreen({ route: { params } }) {
       <View aria-hidden={showsResults} inert={showsResults} style={styles.body}>
         {size && <LiveMap map={map} />}
         <MapControls map={map} />
-        <View onLayout={onFooterLayout} style={[styles.footer, { paddingBottom: paddingBottom + space.xs }]}>
+        <View
+          testID="map footer"
+          onLayout={onFooterLayout}
+          style={[styles.footer, { paddingBottom: paddingBottom + space.xs }]}
+        >
           {map.error && <RetryNotice error={map.error} onRetry={map.retry} style={styles.card} />}
           {chosen && <PlaceCard place={chosen} onPress={map.openPlace} style={styles.card} />}
         </View>

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackButton from '../components/BackButton';
 import IconButton from '../components/IconButton';
 import LoadingState from '../components/LoadingState';
-import LocationPrompt from '../components/LocationPrompt';
 import Screen from '../components/Screen';
 import Text from '../components/Text';
 import CheckInBar from '../components/places/CheckInBar';
@@ -18,6 +17,7 @@ import { RetryNotice } from '../components/places/Notice';
 import TrendStory from '../components/places/TrendStory';
 import PlacePosts from '../components/posts/PlacePosts';
 import PlaceReviews from '../components/reviews/PlaceReviews';
+import { BAR_GROWTH } from '../constants/theme';
 import { useLiveTrends } from '../hooks/useLiveTrends';
 import { usePlace } from '../hooks/usePlace';
 import { makeStyles, useTheme } from '../hooks/useTheme';
@@ -50,7 +50,7 @@ export default function PlaceDetailScreen({ route, navigation }) {
     <Screen testID="Place detail">
       <View style={[styles.bar, scrolled && styles.solid, { paddingTop: top + space.sm }]}>
         <BackButton kind="floating" />
-        <Text aria-hidden variant="strong" numberOfLines={1} style={styles.title}>
+        <Text aria-hidden variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_GROWTH} style={styles.title}>
           {scrolled ? place.name : ''}
         </Text>
         <IconButton
@@ -59,7 +59,7 @@ export default function PlaceDetailScreen({ route, navigation }) {
           label="Show on the map"
           onPress={() => navigation.push('MapView', { placeId })}
         />
-        <IconButton kind="floating" icon="paper-plane" label="Share to area chat" onPress={share} />
+        <IconButton kind="floating" icon="arrow-redo" label="Share to area chat" onPress={share} />
       </View>
       <ScrollView
         scrollEventThrottle={50}
@@ -68,7 +68,6 @@ export default function PlaceDetailScreen({ route, navigation }) {
         <PlaceHero category={place.category} />
         <View style={styles.content}>
           <PlaceSummary place={place} />
-          <LocationPrompt reason="Checking in and posting need your location." />
           <PlaceActions place={place} />
           {error && <RetryNotice error={error} onRetry={refetch} />}
           {detail ? <TrendStory detail={detail} /> : !error && <LoadingState compact />}

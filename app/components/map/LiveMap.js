@@ -9,7 +9,9 @@ import MapList from './MapList';
 export default function LiveMap({ map }) {
   const styles = useStyles();
   const { target, padding, scene, pulses, gestures, away, listed } = map;
-  const isMarked = scene.pins.some(({ shape }) => shape.round && Math.hypot(shape.x, shape.y) < shape.width / 2);
+  const isMarked = scene.pins.some(
+    ({ shape, places }) => places && shape.round && Math.hypot(shape.x, shape.y) < shape.width / 2,
+  );
   const aiming = useSite(canPretend) && away && !isMarked;
   return (
     <>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles } from '../../hooks/useTheme';
+import { MostGrowth, makeStyles } from '../../hooks/useTheme';
 import IconButton from '../IconButton';
 import StandHereButton from '../StandHereButton';
 import MapCredit from './MapCredit';
@@ -21,7 +21,7 @@ export default function MapControls({ map }) {
   return (
     <View style={styles.controls}>
       <View style={styles.buttons}>
-        {map.away && <StandHereButton at={map.camera} style={floating} />}
+        <MostGrowth value={1}>{map.away && <StandHereButton at={map.camera} style={floating} />}</MostGrowth>
         <IconButton kind="floating" icon="list" label="List what is on the map" onPress={map.listAll} />
         <IconButton
           kind="floating"

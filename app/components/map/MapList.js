@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { makeStyles } from '../../hooks/useTheme';
@@ -16,13 +16,14 @@ const HEADER_HEIGHT = 84;
 export default function MapList({ title, places, rooms = [], onPlace, onRoom, onClose }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const animation = useReducedMotion() ? 'none' : 'fade';
   const closing = (go) => (item) => {
     onClose();
     go(item);
   };
   const rows = [...rooms, ...places];
-  const height = HEADER_HEIGHT + Math.max(2, rows.length) * ROW_HEIGHT + bottom;
+  const height = HEADER_HEIGHT + Math.max(2, rows.length) * ROW_HEIGHT * fontScale + bottom;
 
   return (
     <Modal

@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { BAR_GROWTH } from '../../constants/theme';
+import { MostGrowth, makeStyles, useTheme } from '../../hooks/useTheme';
 import CategoryFilter from './CategoryFilter';
 
 /** How much of the map's top the bar covers. */
@@ -22,8 +23,11 @@ export default function MapTopBar({ bare, children }) {
       {!bare && (
         <LinearGradient colors={haze} locations={[0, 0.72, 1]} style={[StyleSheet.absoluteFill, styles.haze]} />
       )}
-      <View style={styles.row}>{children}</View>
-      {!bare && <CategoryFilter />}
+      <MostGrowth value={BAR_GROWTH}>
+        {' '}
+        <View style={styles.row}>{children}</View>
+        {!bare && <CategoryFilter />}
+      </MostGrowth>
     </View>
   );
 }

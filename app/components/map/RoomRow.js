@@ -18,7 +18,7 @@ export default function RoomRow({ room, onPress }) {
         <Icon name="chatbubble" size={18} style={styles.bubble} />
       </View>
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="caption" tone="secondary">

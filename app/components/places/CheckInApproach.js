@@ -10,6 +10,10 @@ import { approachScene } from '../map/scene/stills';
 
 const OBSTACLE_ICONS = { too_far: 'walk', too_soon: 'time', rough: 'locate' };
 
+// The map takes what a phone can spare with the verdict still in view.
+const MAP_SHARE = 0.7;
+const WORDS_HEIGHT = 240;
+
 function verdictOf({ obstacle, failure, distanceM }) {
   if (obstacle) return { ...obstacle, icon: OBSTACLE_ICONS[obstacle.code], tone: 'streak' };
   if (failure)
@@ -30,13 +34,13 @@ export default function CheckInApproach({ place, attempt, showsVerdict }) {
   const { fix, distanceM } = attempt;
   const { icon, tone, title, message } = verdictOf(attempt);
   const compose = useCallback((frame) => approachScene(place, fix, frame), [place, fix]);
-  const height = Math.round(useWindowDimensions().height * 0.62) - 220;
+  const height = Math.round(useWindowDimensions().height * MAP_SHARE) - WORDS_HEIGHT;
 
   return (
     <Card style={styles.card}>
       <StillMap label={`Map of ${place.name} and you`} compose={compose} style={[styles.map, { height }]} />
       <View style={styles.names}>
-        <Text variant="title" style={styles.words}>
+        <Text role="heading" aria-level={2} variant="title" style={styles.name}>
           {place.name}
         </Text>
         {distanceM !== undefined && (
@@ -73,5 +77,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.well,
   },
+  name: { flex: 1, textAlign: 'left' },
   words: { flex: 1, gap: 2 },
 }));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useClockValue } from '../../hooks/useClockValue';
 import { makeStyles } from '../../hooks/useTheme';
+import { requestLocation } from '../../services/position';
 import { locationNeed, usePosition } from '../../stores/position';
 import { useSession } from '../../stores/session';
 import { comeBackWords } from '../../utils/checkInObstacle';
@@ -9,6 +10,7 @@ import Button from '../Button';
 import StandHereButton from '../StandHereButton';
 import Text from '../Text';
 import ActionBar from './ActionBar';
+import Notice from './Notice';
 
 /** Place detail's main action. Distance never disables it: the next screen measures, and says how far there is to go. */
 export default function CheckInBar({ place, nextCheckInAt }) {
@@ -20,6 +22,13 @@ export default function CheckInBar({ place, nextCheckInAt }) {
   const standing = usePosition(({ pretend }) => pretend?.lat === place.lat && pretend?.lon === place.lon);
   return (
     <ActionBar>
+      {refused && (
+        <Notice
+          message="Needed to check in and post"
+          action={{ title: 'Turn on location', onPress: () => requestLocation() }}
+          style={styles.notice}
+        />
+      )}
       {comeBack && (
         <Text variant="caption" tone="secondary" centred>
           {comeBack}
@@ -28,7 +37,8 @@ export default function CheckInBar({ place, nextCheckInAt }) {
       <View style={styles.buttons}>
         {!standing && <StandHereButton at={place} />}
         <Button
-          icon="location"
+          kind={comeBack ? 'secondary' : 'primary'}
+          icon={comeBack ? 'checkmark' : 'location'}
           title="Check in"
           disabled={suspended || refused}
           onPress={() => navigate('CheckIn', { placeId: place.id })}
@@ -40,6 +50,7 @@ export default function CheckInBar({ place, nextCheckInAt }) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
+  notice: { padding: 0, paddingLeft: space.xs, borderWidth: 0 },
   buttons: { flexDirection: 'row', gap: space.sm },
   main: { flex: 1, paddingHorizontal: space.md },
 }));

@@ -29,7 +29,7 @@ export default function HourlyChart({ counts }) {
             style={[
               styles.bar,
               count === 0 ? styles.none : !isFresh(bar) && styles.older,
-              { height: FLOOR + ((HEIGHT - FLOOR) * count) / most },
+              { height: FLOOR + ((HEIGHT - FLOOR) * count) / Math.max(1, most) },
             ]}
           />
         ))}

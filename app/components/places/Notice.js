@@ -1,4 +1,5 @@
-import { makeStyles } from '../../hooks/useTheme';
+import { BAR_GROWTH } from '../../constants/theme';
+import { MostGrowth, makeStyles } from '../../hooks/useTheme';
 import Button from '../Button';
 import Card from '../Card';
 import Text from '../Text';
@@ -8,10 +9,12 @@ export default function Notice({ message, action, style }) {
   const styles = useStyles();
   return (
     <Card style={[styles.line, style]}>
-      <Text variant="caption" tone="secondary" style={styles.words}>
-        {message}
-      </Text>
-      <Button compact {...action} />
+      <MostGrowth value={BAR_GROWTH}>
+        <Text variant="caption" tone="secondary" style={styles.words}>
+          {message}
+        </Text>
+        <Button compact {...action} />
+      </MostGrowth>
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { BAR_GROWTH } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useSession } from '../../stores/session';
 import Card from '../Card';
@@ -11,7 +12,7 @@ function Action({ icon, title, ...rest }) {
   return (
     <Card label={title} style={styles.action} {...rest}>
       <Icon name={icon} size={24} tone="accentText" />
-      <Text variant="caption" centred style={styles.title}>
+      <Text variant="caption" centred maxFontSizeMultiplier={BAR_GROWTH} style={styles.title}>
         {title}
       </Text>
     </Card>

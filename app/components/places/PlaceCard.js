@@ -1,10 +1,10 @@
-import { metresBetween } from '@hereabouts/core/distance';
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { CATEGORY_LOOKS } from '../../constants/categories';
-import { makeStyles } from '../../hooks/useTheme';
-import { usePosition } from '../../stores/position';
-import { distanceWords, placeSummary } from '../../utils/placeWords';
+import { BAR_GROWTH } from '../../constants/theme';
+import { useDistanceTo } from '../../hooks/useDistanceTo';
+import { MostGrowth, makeStyles } from '../../hooks/useTheme';
+import { placeSummary } from '../../utils/placeWords';
 import Card from '../Card';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -14,7 +14,7 @@ import Direction from './Direction';
 /** A place in a list: its name, category, distance, rating and live score. `onPress` is given the place. */
 function PlaceCard({ place, rank, onPress, style, ...rest }) {
   const styles = useStyles();
-  const distance = usePosition(({ position }) => position && distanceWords(metresBetween(position, place)));
+  const distance = useDistanceTo(place);
   const rating = place.reviewCount > 0 ? place.avgRating.toFixed(1) : null;
   const spoken = [
     rank && `Number ${rank}`,
@@ -29,7 +29,7 @@ function PlaceCard({ place, rank, onPress, style, ...rest }) {
     <Card {...(onPress && { label, onPress: () => onPress(place) })} style={[styles.card, style]} {...rest}>
       <CategoryDisc place={place} rank={rank} />
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1} style={styles.name}>
+        <Text variant="strong" numberOfLines={2} style={styles.name}>
           {place.name}
         </Text>
         <View style={styles.facts}>
@@ -52,15 +52,18 @@ function PlaceCard({ place, rank, onPress, style, ...rest }) {
         </View>
       </View>
       {place.trendScore > 0 && (
-        <View style={styles.trend}>
-          <View style={styles.figure}>
-            <Icon name="flame" size={15} tone="streak" />
-            <Text variant="strong" style={styles.score}>
-              {place.trendScore}
-            </Text>
+        // The name needs the room more than the score does.
+        <MostGrowth value={BAR_GROWTH}>
+          <View style={styles.trend}>
+            <View style={styles.figure}>
+              <Icon name="flame" size={15} tone="streak" />
+              <Text variant="strong" style={styles.score}>
+                {place.trendScore}
+              </Text>
+            </View>
+            <Direction direction={place.direction} />
           </View>
-          <Direction direction={place.direction} />
-        </View>
+        </MostGrowth>
       )}
     </Card>
   );

@@ -1,9 +1,9 @@
-import { metresBetween } from '@hereabouts/core/distance';
 import { View } from 'react-native';
 import { CATEGORY_LOOKS } from '../../constants/categories';
+import { BAR_GROWTH } from '../../constants/theme';
+import { useDistanceTo } from '../../hooks/useDistanceTo';
 import { makeStyles } from '../../hooks/useTheme';
-import { usePosition } from '../../stores/position';
-import { counted, distanceWords } from '../../utils/placeWords';
+import { counted } from '../../utils/placeWords';
 import Card from '../Card';
 import Icon from '../Icon';
 import Tag from '../Tag';
@@ -17,7 +17,7 @@ function Figure({ icon, tone, value, caption, spoken }) {
         <Icon name={icon} size={17} tone={tone} />
         <Text variant="title">{value}</Text>
       </View>
-      <Text variant="caption" tone="faint" centred>
+      <Text variant="caption" tone="faint" centred maxFontSizeMultiplier={BAR_GROWTH}>
         {caption}
       </Text>
     </View>
@@ -27,7 +27,7 @@ function Figure({ icon, tone, value, caption, spoken }) {
 export default function PlaceSummary({ place }) {
   const styles = useStyles();
   const { name, category, avgRating, reviewCount, checkins24h, trendScore } = place;
-  const distance = usePosition(({ position }) => position && distanceWords(metresBetween(position, place)));
+  const distance = useDistanceTo(place);
   const reviews = reviewCount > 0 ? counted(reviewCount, 'review') : 'No reviews';
   const rating = reviewCount > 0 ? avgRating.toFixed(1) : '–';
 
@@ -53,7 +53,7 @@ export default function PlaceSummary({ place }) {
           icon="location"
           tone="accentText"
           value={checkins24h}
-          caption={checkins24h === 1 ? 'Check-in, 24 h' : 'Check-ins, 24 h'}
+          caption={checkins24h === 1 ? 'Check-in, 24\u00A0h' : 'Check-ins, 24\u00A0h'}
           spoken={`${counted(checkins24h, 'check-in')} in the last 24 hours`}
         />
         <View style={styles.rule} />

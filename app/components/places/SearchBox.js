@@ -1,5 +1,7 @@
 import { TextInput, View } from 'react-native';
+import { BAR_GROWTH } from '../../constants/theme';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { grown } from '../../utils/grown';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import { useSearchBoxStyle } from '../map/MapTopBar';
@@ -20,10 +22,10 @@ export default function SearchBox({ value, onChangeText, ...input }) {
         enterKeyHint="search"
         keyboardAppearance={name}
         maxLength={MOST_LENGTH}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={BAR_GROWTH}
         placeholderTextColor={colors.faint}
         selectionColor={colors.accent}
-        style={styles.input}
+        style={grown(styles.input, BAR_GROWTH)}
         {...{ value, onChangeText, ...input }}
       />
       {value ? (

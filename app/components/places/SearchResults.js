@@ -42,7 +42,7 @@ export default function SearchResults({ text, cell, onChoose, style }) {
   function whyEmpty() {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     if (!data || isPlaceholderData || q !== text) return <LoadingState label="Searching" />;
-    const title = `No place by that name within ${SEARCH_RADIUS_M / 1000} km`;
+    const title = `No such place within ${SEARCH_RADIUS_M / 1000}\u00A0km`;
     return <EmptyState emoji="🔎" title={title} message="Try part of the name, or move the map." />;
   }
 

@@ -2,11 +2,14 @@ import { metresBetween } from '@hereabouts/core/distance';
 import { CHECK_IN_RADIUS_M } from '@hereabouts/core/limits';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { BAR_GROWTH } from '../../constants/theme';
+import { useInFront } from '../../hooks/useInFront';
 import { useNearbyPlaces } from '../../hooks/useNearbyPlaces';
 import { useRoomLabel } from '../../hooks/useRoomLabel';
-import { makeStyles } from '../../hooks/useTheme';
+import { MostGrowth, makeStyles } from '../../hooks/useTheme';
 import { useNetwork } from '../../stores/network';
 import { usePosition } from '../../stores/position';
+import { isVague } from '../../utils/checkInObstacle';
 import Button from '../Button';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
@@ -17,14 +20,15 @@ export const HEADER_HEIGHT = 72;
 /** Offers the places that the user is close enough to check in at, if there are any. */
 function CheckInShortcut({ onList }) {
   const navigation = useNavigation();
-  const position = usePosition((state) => state.position);
+  const position = useInFront(usePosition, (state) => (isVague(state) ? null : state.position));
   const inReach = useNearbyPlaces().places.filter(
     (place) => position && metresBetween(position, place) <= CHECK_IN_RADIUS_M,
   );
   if (inReach.length === 0) return null;
 
   const onPlace = ({ id }) => navigation.navigate('CheckIn', { placeId: id });
-  const choose = () => onList({ title: 'Where are you?', places: inReach, onPlace });
+  const choose = () =>
+    inReach.length === 1 ? onPlace(inReach[0]) : onList({ title: 'Where are you?', places: inReach, onPlace });
   return <Button compact icon="location" title="Check in" label="Check in nearby" onPress={choose} />;
 }
 
@@ -33,7 +37,7 @@ export default function TrendingHeader({ cell, raised, onToggle, onList }) {
   const styles = useStyles();
   const area = useRoomLabel(cell);
   const offline = useNetwork((network) => network.offline);
-  const status = `${offline ? 'Last seen' : 'Live'} around ${area ?? 'here'}`;
+  const status = offline ? 'As last seen' : `Live around ${area ?? 'here'}`;
   return (
     <View style={styles.header}>
       <View style={styles.grip} />
@@ -57,7 +61,9 @@ export default function TrendingHeader({ cell, raised, onToggle, onList }) {
           </Text>
         </View>
       </Tappable>
-      <CheckInShortcut onList={onList} />
+      <MostGrowth value={BAR_GROWTH}>
+        <CheckInShortcut onList={onList} />
+      </MostGrowth>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useNearbyPlaces } from '../../hooks/useNearbyPlaces';
 import { useSteadyOrder } from '../../hooks/useSteadyOrder';
 import { makeStyles } from '../../hooks/useTheme';
 import { requestLocation } from '../../services/position';
+import { useMapView } from '../../stores/mapView';
 import { locationNeed, usePosition } from '../../stores/position';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
@@ -32,10 +33,27 @@ function Rows({ label, places, ranked, onPress }) {
   );
 }
 
-function Nearby({ map: { cell, category, trending, openPlace } }) {
+// With nowhere to check in, the invitation to be first would be a dead end.
+function NoPlaces({ cell, category, openRoom }) {
+  if (category) {
+    const onPress = () => useMapView.setState({ category: undefined });
+    return (
+      <Notice message="No places of this kind around here" action={{ kind: 'secondary', title: 'Show all', onPress }} />
+    );
+  }
+  const onPress = () => openRoom({ id: cell });
+  return (
+    <Notice message="No places are mapped around here" action={{ kind: 'secondary', title: 'Area chat', onPress }} />
+  );
+}
+
+function Nearby({ map: { cell, category, trending, openPlace, openRoom } }) {
   const styles = useStyles();
   const [count, setCount] = useState(NEARBY_PAGE);
-  const others = useNearbyPlaces({ cell, category }).places.filter(({ id }) => !trending.some((top) => top.id === id));
+  const { places, isPending, error } = useNearbyPlaces({ cell, category });
+  if (!isPending && !error && places.length + trending.length === 0)
+    return <NoPlaces {...{ cell, category, openRoom }} />;
+  const others = places.filter(({ id }) => !trending.some((top) => top.id === id));
   if (others.length === 0) return null;
   return (
     <>
@@ -66,7 +84,15 @@ function Trending({ map: { trending, category, loading, error, retry, openPlace 
 function LocationNotice() {
   const need = usePosition(locationNeed);
   const city = usePosition((state) => state.city?.name);
-  const onPress = () => requestLocation();
+  const approximate = usePosition((state) => state.approximate);
+  const onPress = () => requestLocation({ precise: approximate });
+  if (approximate)
+    return (
+      <Notice
+        message="Your position is approximate"
+        action={{ title: 'Use precise', label: 'Use precise location', onPress }}
+      />
+    );
   if (need === 'retry')
     return <Notice message="Your position hasn't come through." action={{ title: 'Retry', onPress }} />;
   if (need !== 'permission') return null;

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useCallback, useMemo, useRef } from 'react';
+import { createContext, useContext, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useTabBarSpace } from '../../hooks/useTabBarSpace';
@@ -22,6 +22,10 @@ export function useSheetHeights(screenHeight, topBar) {
   }, [screenHeight, topBar, tabBar]);
 }
 
+// The sheet takes its handle as a component, and a new one for each change would lose the reader's focus.
+const HandleContent = createContext(null);
+const Handle = () => useContext(HandleContent);
+
 function Backing({ style }) {
   return <View style={[style, useStyles().backing]} />;
 }
@@ -37,22 +41,11 @@ export default function TrendingSheet({ map, screenHeight, heights, level, onLev
   const edge = useSharedValue(screenHeight - heights[RESTING]);
   const riding = useAnimatedStyle(() => ({ transform: [{ translateY: edge.get() - CONTROLS_HEIGHT }] }));
 
-  const { cell, list } = map;
   const raised = level === RAISED;
-  const Handle = useCallback(
-    () => (
-      <TrendingHeader
-        cell={cell}
-        raised={raised}
-        onList={list}
-        onToggle={() => sheet.current.snapToIndex(raised ? RESTING : RAISED)}
-      />
-    ),
-    [cell, list, raised],
-  );
+  const toggle = () => sheet.current.snapToIndex(raised ? RESTING : RAISED);
 
   return (
-    <>
+    <HandleContent value={<TrendingHeader cell={map.cell} raised={raised} onList={map.list} onToggle={toggle} />}>
       <Animated.View style={[styles.controls, riding]}>{controls}</Animated.View>
       <BottomSheet
         ref={sheet}
@@ -75,7 +68,7 @@ export default function TrendingSheet({ map, screenHeight, heights, level, onLev
         </BottomSheetScrollView>
       </BottomSheet>
       <LinearGradient colors={fade} locations={[0, 0.6]} style={[styles.fade, { height: tabBar }]} />
-    </>
+    </HandleContent>
   );
 }
 

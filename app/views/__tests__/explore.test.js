@@ -7,6 +7,7 @@ import { fakeServer } from '../../testing/fakeServer';
 import { goLive, renderMapScreen, servePlaces } from '../../testing/mapScreens';
 import { signedIn } from '../../testing/people';
 import { ALIADOS, aPlace, metresFrom } from '../../testing/places';
+import { press } from '../../testing/press';
 import ExploreScreen from '../ExploreScreen';
 import MapViewScreen from '../MapViewScreen';
 
@@ -22,7 +23,6 @@ const garden = aPlace('Garden', { category: 'outdoors' });
 
 const ranking = () =>
   screen.queryAllByLabelText(/^Number \d/).map(({ props }) => props.accessibilityLabel.split(', ')[1]);
-const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 async function explore(places, at = ALIADOS) {
   await signedIn({ at });
@@ -34,7 +34,7 @@ test('the sheet ranks what trends, with distance, rating and direction, and a ro
   const { currentRoute } = await explore([cafe, club, garden]);
   await waitFor(() => expect(ranking()).toEqual(['Club', 'Cafe']));
   expect(screen.getByText('Fading')).toBeOnTheScreen();
-  await press('button', 'Number 2, Cafe, Food, trend score 4, steady, 240 m away, rated 4.5');
+  await press('Number 2, Cafe, Food, trend score 4, steady, 240 m away, rated 4.5');
   expect(currentRoute()).toMatchObject({ name: 'PlaceDetail', params: { placeId: 'Cafe' } });
 });
 
@@ -46,9 +46,9 @@ test('it lists 20 at most, and none from beyond 3 km', async () => {
 
 test('a category filters the list, and an empty one says so above Nearby', async () => {
   await explore([cafe, club, garden]);
-  await press('radio', 'Nightlife');
+  await press('Nightlife', 'radio');
   await waitFor(() => expect(ranking()).toEqual(['Club']));
-  await press('radio', 'Outdoors');
+  await press('Outdoors', 'radio');
   expect(await screen.findByText('Nothing trending here yet — be the first to check in')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Garden/ })).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('offline it shows the saved places, and Retry drops those that have faded s
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
   expect(ranking()).toEqual(['Club', 'Cafe']);
   servePlaces([cafe]);
-  await press('button', 'Retry');
+  await press('Retry');
   await waitFor(() => expect(ranking()).toEqual(['Cafe']));
 });
 
@@ -83,6 +83,24 @@ test('without location it shows the city, and offers to turn location on', async
   expect(await screen.findByRole('button', { name: 'Turn on location' })).toBeOnTheScreen();
   await waitFor(() => expect(ranking()).toEqual(['Cafe']));
   expect(screen.queryByRole('button', { name: 'Check in nearby' })).toBeNull();
+});
+
+test('with no places at all, it offers the area chat', async () => {
+  const { currentRoute } = await explore([]);
+  await press('Area chat');
+  expect(currentRoute()).toMatchObject({ name: 'ChatRoom', params: { cell: garden.cell } });
+});
+
+test('the shortcut goes straight to the only place in reach, and a rough position gives no distances', async () => {
+  const { currentRoute } = await explore([cafe, club]);
+  await screen.findByText('240 m');
+  await act(async () => usePosition.setState({ approximate: true, accuracy: 3000 }));
+  expect(screen.queryByText('240 m')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Check in nearby' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Use precise location' })).toBeOnTheScreen();
+  await act(async () => usePosition.setState({ approximate: false, accuracy: 10 }));
+  await press('Check in nearby');
+  expect(currentRoute()).toMatchObject({ name: 'CheckIn', params: { placeId: 'Club' } });
 });
 
 test('only cells are sent to the server', async () => {
@@ -100,8 +118,12 @@ test('Map View searches after a pause in typing, and flies to the choice', async
   await act(async () => screen.UNSAFE_getByType('MapView').props.onMapReady());
   for (const text of ['c', 'ca', 'caf']) fireEvent.changeText(screen.getByLabelText('Search places'), text);
   await screen.findByRole('button', { name: /^Cafe/ }, PATIENCE);
-  await press('button', /^Cafe/);
+  await press(/^Cafe/);
   expect(fakeServer.requestsTo(searchPlaces).at(-1).query.q).toBe('caf');
   expect(fakeServer.requestsTo(searchPlaces).map(({ query }) => query.q)).not.toContain('ca');
   expect(nativeCamera.animateCamera.mock.lastCall[0].center).toEqual({ latitude: cafe.lat, longitude: cafe.lon });
+
+  fireEvent(screen.getByDisplayValue('Cafe'), 'focus');
+  await press('Back to the map');
+  expect(screen.queryByTestId('search results')).toBeNull();
 });

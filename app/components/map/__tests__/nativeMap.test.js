@@ -2,10 +2,13 @@ import { cellAt, cellCentre } from '@hereabouts/core/cells';
 import { metresBetween } from '@hereabouts/core/distance';
 import { getPlacesInView } from '@hereabouts/core/wire/places';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { PixelRatio, Platform } from 'react-native';
+import { AccessibilityInfo, PixelRatio, Platform } from 'react-native';
 import { themes } from '../../../constants/theme';
 import { useSettings } from '../../../stores/settings';
+import { followMotionSetting } from '../../../hooks/useReducedMotion';
+import { standAt } from '../../../services/position';
 import { nativeCamera } from '../../../testing/fakeNativeMap';
+import { fakeTheClock } from '../../../testing/fakeTimers';
 import { fakeServer } from '../../../testing/fakeServer';
 import { goLive, renderMapScreen, servePlaces } from '../../../testing/mapScreens';
 import { signedIn } from '../../../testing/people';
@@ -17,7 +20,6 @@ import MiniMap from '../MiniMap';
 import { ZOOM } from '../scene/camera';
 import { placeSize } from '../scene/sizes';
 
-const PATIENCE = { timeout: 30_000 };
 const CELL = cellAt(ALIADOS);
 const CENTRE = cellCentre(CELL);
 const hot = aPlace('Hot', { ...metresFrom(CENTRE, 300), category: 'nightlife', trendScore: 70 });
@@ -29,7 +31,11 @@ let Skia;
 beforeAll(async () => {
   Skia = await loadRealSkia();
 });
-beforeEach(() => useSettings.setState({ theme: 'light' }));
+beforeEach(() => {
+  fakeTheClock();
+  useSettings.setState({ theme: 'light' });
+  Object.values(nativeCamera).forEach((method) => method.mockClear());
+});
 
 const map = () => screen.UNSAFE_getByType('MapView');
 const marker = (identifier) => screen.UNSAFE_getByProps({ identifier }).props;
@@ -37,14 +43,16 @@ const imageOf = (props) => props[Platform.OS === 'ios' ? 'icon' : 'image'];
 const decode = ({ uri }) =>
   Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(uri.replace('data:image/png;base64,', '')));
 const landColour = () => map().props.customMapStyle[0].stylers[0].color;
+const lastCentre = (method) => nativeCamera[method].mock.lastCall[0].center;
+const googled = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 const happen = (event, nativeEvent) => act(async () => map().props[event]({ nativeEvent }));
 
-async function openMap() {
-  await signedIn({ at: ALIADOS });
+async function openMap(at = ALIADOS) {
+  await signedIn({ at });
   servePlaces([hot, warm, ...twins], [room]);
   const rendered = await renderMapScreen(MapViewScreen, 'Map View');
   await happen('onMapReady');
-  await waitFor(() => marker('place:Hot'), PATIENCE);
+  await waitFor(() => marker('place:Hot'));
   return rendered;
 }
 
@@ -59,6 +67,39 @@ test("Google's map opens on the cell's centre, not on the user", async () => {
     provider: 'google',
     initialCamera: { center: { latitude: CENTRE.lat, longitude: CENTRE.lon }, zoom: ZOOM.area + 1 },
   });
+  expect(lastCentre('setCamera')).toEqual(googled(CENTRE));
+});
+
+test('a map that Android has built again gets its camera back, and new overlays', async () => {
+  await openMap();
+  const there = metresFrom(CENTRE, 200);
+  await restAt(there, ZOOM.area);
+  const overlay = screen.UNSAFE_getByType('Overlay');
+  await happen('onMapReady');
+  expect(lastCentre('setCamera')).toEqual(googled(there));
+  expect(screen.UNSAFE_getByType('Overlay') === overlay).toBe(false);
+});
+
+test('a flight starts again when the padding changes under it', async () => {
+  await openMap();
+  await happen('onMarkerPress', { id: 'cluster:Downstairs' });
+  const layout = { width: 390, height: 120 };
+  await act(async () => fireEvent(screen.getByTestId('map footer'), 'layout', { nativeEvent: { layout } }));
+  expect(map().props.mapPadding.bottom).toBe(120);
+  const [flight, again] = nativeCamera.animateCamera.mock.calls;
+  expect(again).toEqual(flight);
+});
+
+test("it follows the user's cell unless it has been moved away", async () => {
+  await openMap();
+  const [next, last] = [2000, 4000].map((north) => cellCentre(cellAt(metresFrom(CENTRE, north))));
+  await restAt(metresFrom(CENTRE, 300), ZOOM.area);
+  await restAt(CENTRE, ZOOM.area);
+  await act(async () => standAt(next));
+  expect(lastCentre('animateCamera')).toEqual(googled(next));
+  await restAt(CENTRE, ZOOM.area);
+  await act(async () => standAt(last));
+  expect(nativeCamera.animateCamera).toHaveBeenCalledTimes(1);
 });
 
 test('markers are Skia images with no child views, larger for a higher score', async () => {
@@ -71,6 +112,8 @@ test('markers are Skia images with no child views, larger for a higher score', a
   }
   const [large, small] = ['place:Hot', 'place:Warm'].map((id) => decode(imageOf(marker(id))));
   expect(large.width() - small.width()).toBe((placeSize(70) - placeSize(4)) * PixelRatio.get());
+  expect(marker('place:Hot').opacity).toBe(Platform.OS === 'android' ? 0 : 1);
+  await waitFor(() => expect(marker('place:Hot').opacity).toBe(1));
   expect(marker('place:Hot').coordinate).toEqual({ latitude: hot.lat, longitude: hot.lon });
 });
 
@@ -107,6 +150,12 @@ test('a marker opens its place, and a tap inside a ring opens its room', async (
   expect(currentRoute()).toMatchObject({ name: 'ChatRoom', params: { cell: CELL } });
 });
 
+test("the user's dot passes a tap on to the place that it stands at", async () => {
+  const { currentRoute } = await openMap(hot);
+  await happen('onMarkerPress', { id: 'me' });
+  expect(currentRoute().params).toEqual({ placeId: 'Hot' });
+});
+
 test('a cluster zooms in, and at full zoom lists its members', async () => {
   const { currentRoute } = await openMap();
   await happen('onMarkerPress', { id: 'cluster:Downstairs' });
@@ -125,25 +174,39 @@ test('a pan loads what is in view by its corner cells, and Recentre goes back', 
   const { query } = fakeServer.requestsTo(getPlacesInView).at(-1);
   expect(cellCentre(query.southWest).lat).toBeGreaterThan(metresFrom(CENTRE, 3000).lat);
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Recentre' })));
-  expect(nativeCamera.animateCamera.mock.lastCall[0].center).toEqual({ latitude: CENTRE.lat, longitude: CENTRE.lon });
+  expect(nativeCamera.animateCamera.mock.lastCall[0].center).toEqual(googled(CENTRE));
 });
 
 test('a rise grows the marker, with a pulse that then ends', async () => {
   await openMap();
   const socket = await goLive();
   const before = decode(imageOf(marker('place:Warm'))).width();
-  jest.useFakeTimers();
-  try {
-    socket.push({ type: 'trend', placeId: 'Warm', trendScore: 8, checkins24h: 2, direction: 'rising' });
-    await act(() => jest.advanceTimersByTimeAsync(200));
-    expect(screen.UNSAFE_getByType('Circle').props.center).toEqual({ latitude: warm.lat, longitude: warm.lon });
-    expect(decode(imageOf(marker('place:Warm'))).width()).toBeGreaterThan(before);
-    await act(() => jest.advanceTimersByTimeAsync(2000));
-    expect(screen.UNSAFE_queryByType('Circle')).toBeNull();
-  } finally {
-    jest.useRealTimers();
-    socket.stop();
+  socket.push({ type: 'trend', placeId: 'Warm', trendScore: 8, checkins24h: 2, direction: 'rising' });
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  expect(screen.UNSAFE_getByType('Circle').props.center).toEqual({ latitude: warm.lat, longitude: warm.lon });
+  expect(decode(imageOf(marker('place:Warm'))).width()).toBeGreaterThan(before);
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.UNSAFE_queryByType('Circle')).toBeNull();
+  socket.stop();
+});
+
+test('with reduced motion the camera jumps, and a rise makes no pulse', async () => {
+  async function setReducedMotion(reduced) {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(reduced);
+    (await act(async () => followMotionSetting()))();
   }
+  await setReducedMotion(true);
+  await openMap();
+  const socket = await goLive();
+  const before = imageOf(marker('place:Warm')).uri;
+  socket.push({ type: 'trend', placeId: 'Warm', trendScore: 8, checkins24h: 2, direction: 'rising' });
+  await waitFor(() => expect(imageOf(marker('place:Warm')).uri).not.toBe(before));
+  expect(screen.UNSAFE_queryAllByType('Circle')).toHaveLength(0);
+  await happen('onMarkerPress', { id: 'cluster:Downstairs' });
+  expect(nativeCamera.setCamera.mock.lastCall[0].zoom).toBe(ZOOM.full + 1);
+  expect(nativeCamera.animateCamera).not.toHaveBeenCalled();
+  socket.stop();
+  await setReducedMotion(false);
 });
 
 test("the profile's map marks the centres of cells, and cannot be moved", async () => {

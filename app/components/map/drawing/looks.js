@@ -1,6 +1,6 @@
 import { CATEGORY_LOOKS } from '../../../constants/categories';
 import { RING_LEVELS } from '../scene/rings';
-import { DOT_SIZE, LABEL_HEIGHT, ME_SIZE, ROOM_TAG } from '../scene/sizes';
+import { DOT_SIZE, HAZE_SIZE, LABEL_HEIGHT, ME_SIZE, ROOM_TAG } from '../scene/sizes';
 import { measureText } from './lettering';
 
 // For each kind of look: the picture's size in points, where it is anchored, and how it is drawn in a map palette.
@@ -75,6 +75,12 @@ const me = (_, palette) =>
     raisedDisc(brush, ME_SIZE / 2, { colour: palette.me }, { ...palette, rimWidth: 3 });
   });
 
+const haze = (_, palette) =>
+  square(HAZE_SIZE + 2, (brush) => {
+    brush.circle(HAZE_SIZE / 2, { colour: palette.me, alpha: 0.2 });
+    brush.circle(HAZE_SIZE / 2, { colour: palette.me, alpha: 0.6, stroke: 1 });
+  });
+
 const room = ({ count }, palette) => ({
   width: ROOM_TAG.width + HALO,
   height: ROOM_TAG.height + HALO,
@@ -137,4 +143,4 @@ const reach = (_, { busy: [colour] }) => ({
   scale: 1,
 });
 
-export const LOOKS = { place, quiet, cluster, dot, me, room, label, ring, reach };
+export const LOOKS = { place, quiet, cluster, dot, me, haze, room, label, ring, reach };

@@ -6,16 +6,16 @@ import { LOOKS, labelWidth } from './looks';
 const MIDDLE = { x: 0.5, y: 0.5 };
 const MOST_REMEMBERED = 600;
 
-/** Remembers results by key, and starts afresh when full: whatever is still on the map is soon made again. */
+/** Remembers results by key. When full it forgets the one used longest ago, which is no longer on any map. */
 function remembering(make, keyOf) {
   const results = new Map();
   return (...input) => {
     const key = keyOf(...input);
-    if (!results.has(key)) {
-      if (results.size >= MOST_REMEMBERED) results.clear();
-      results.set(key, make(...input));
-    }
-    return results.get(key);
+    const result = results.get(key) ?? make(...input);
+    results.delete(key);
+    results.set(key, result);
+    if (results.size > MOST_REMEMBERED) results.delete(results.keys().next().value);
+    return result;
   };
 }
 

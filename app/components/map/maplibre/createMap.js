@@ -46,7 +46,7 @@ export function createMap(container, firstProps) {
   let flying = false;
 
   const showPins = keyedSet((pin) =>
-    createPin(map, pin, { animated: props.animated, onPress: (key) => props.onPinPress(key) }),
+    createPin(map, pin, { isAnimated: () => props.animated, onPress: (key) => props.onPinPress(key) }),
   );
   const showPulses = keyedSet((pulse) => createPulse(map, pulse, props.theme.map.busy[0]));
 

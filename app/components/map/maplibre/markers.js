@@ -12,7 +12,7 @@ function element(tag, style) {
 const px = (length) => `${length}px`;
 
 /** A pin with a `name` is a button. The others let taps through, to be matched against the scene. */
-export function createPin(map, first, { onPress, animated }) {
+export function createPin(map, first, { onPress, isAnimated }) {
   const holder = first.name
     ? element('button', { padding: 0, border: 0, borderRadius: '50%', background: 'none', cursor: 'pointer' })
     : element('div', { pointerEvents: 'none' });
@@ -26,7 +26,7 @@ export function createPin(map, first, { onPress, animated }) {
   });
   const marker = new Marker({ element: holder }).setLngLat([first.lon, first.lat]).addTo(map);
   if (!first.name) holder.setAttribute('aria-hidden', 'true');
-  if (animated) image.animate({ opacity: [0, 1] }, 180);
+  if (isAnimated()) image.animate({ opacity: [0, 1] }, 180);
 
   let shown;
   return {
@@ -44,7 +44,7 @@ export function createPin(map, first, { onPress, animated }) {
         translate: `${-100 * picture.anchor.x}% ${-100 * picture.anchor.y}%`,
       });
       image.src = picture.uri;
-      if (animated && name && shown && shown.width !== picture.width) {
+      if (isAnimated() && name && shown && shown.width !== picture.width) {
         image.animate({ scale: [shown.width / picture.width, 1.12, 1] }, { duration: 420, easing: 'ease-out' });
       }
       shown = picture;

@@ -8,7 +8,7 @@ export const ZOOM = { least: 3, city: 12.5, area: 14.2, street: 17, full: 18.5 }
 
 const MOST_LAT = 85.05;
 
-export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
+const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 export const wrapLon = (lon) => lon - 360 * Math.round(lon / 360);
 
 const worldSize = (zoom) => WORLD_POINTS * 2 ** zoom;

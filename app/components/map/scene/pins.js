@@ -1,10 +1,10 @@
 import { fromScreen, pointsBetween, toScreen } from './camera';
-import { ME_SIZE, isBusy } from './sizes';
+import { HAZE_SIZE, ME_SIZE, isBusy } from './sizes';
 import { around, disc } from './space';
 
 // A pin is one picture at one position. Its `look` holds all that the picture depends on, and so is its cache key.
 // `places` or `room` is what a tap on it leads to, and `shape` is the room that it takes on the screen.
-const LAYERS = { dot: 1, label: 2, room: 3, disc: 10, leader: 100, me: 200 };
+const LAYERS = { haze: 0, dot: 1, label: 2, room: 3, disc: 10, leader: 100, me: 200 };
 const LOWER_LEFT = 240;
 
 export const shortCount = (count) => (count > 999 ? `${Math.floor(count / 1000)}k` : String(count));
@@ -66,3 +66,12 @@ export function mePin(position, pins, camera) {
   const where = under ? fromScreen(camera, shown) : at(position);
   return { key: 'me', ...where, shape: disc(shown, ME_SIZE), layer: LAYERS.me, look: { kind: 'me' } };
 }
+
+/** Stands in for the dot when the position is rough, since a dot would claim a street that the user may not be in. */
+export const hazePin = (position, camera) => ({
+  key: 'haze',
+  ...at(position),
+  shape: disc(toScreen(camera, position), HAZE_SIZE),
+  layer: LAYERS.haze,
+  look: { kind: 'haze' },
+});

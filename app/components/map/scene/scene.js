@@ -2,9 +2,9 @@ import { MAP_MARKER_COUNT } from '@hereabouts/core/limits';
 import { hottestFirst } from '@hereabouts/core/trend';
 import { ZOOM, isFullZoom, isInFrame, pointsBetween, toScreen } from './camera';
 import { groupOf, groupSpots } from './groups';
-import { dotPin, groupPin, labelPin, mePin, roomPin } from './pins';
+import { dotPin, groupPin, hazePin, labelPin, mePin, roomPin } from './pins';
 import { ringsInView } from './rings';
-import { DOT_SIZE, LABEL_HEIGHT, ROOM_TAG } from './sizes';
+import { DOT_SIZE, LABEL_HEIGHT, ME_SIZE, ROOM_TAG } from './sizes';
 import { around, clash, createSpace, disc } from './space';
 
 /** How far beyond the frame the scene reaches, so that a short pan reveals no bare map. */
@@ -88,17 +88,20 @@ function createLayout({ camera, frame, labelWidth, covered = [] }) {
       const shape = space.claim(shapes.filter(isWhole));
       if (shape) add(roomPin(ring, shape, camera));
     },
-    me: (position) => space.take(add(mePin(position, pins, camera)).shape),
+    me(position, vague) {
+      if (vague) add(hazePin(position, camera));
+      else space.take(add(mePin(position, pins, camera)).shape);
+    },
   };
 }
 
 /**
  * Decides all that a map shows, for both platforms: `{pins, rings}`.
- * `labelWidth(text)` measures a name, `me` is the user's own position, and the place `chosenId` is always drawn.
- * Labels keep out of the shapes in `covered`, where buttons float.
+ * `labelWidth(text)` measures a name, `me` is the user's own position, which may be `vague`, and the place `chosenId` is
+ * always drawn. Labels keep out of the shapes in `covered`, where buttons float.
  */
 export function buildScene(input) {
-  const { camera, frame, me } = input;
+  const { camera, frame, me, vague } = input;
   const layout = createLayout(input);
   const rings = ringsInView(input, MARGIN);
   const spots = spotsInView(input);
@@ -121,7 +124,7 @@ export function buildScene(input) {
   if (!isFullZoom(camera)) leading.forEach(layout.label);
   const others = placeAll(groups.slice(leaderCount));
   if (isFullZoom(camera)) leading.forEach(layout.label);
-  if (me) layout.me(me);
+  if (me) layout.me(me, vague);
   rings.forEach(layout.roomTag);
   // From afar, a name on everything would drown the leaders' names.
   const isClose = camera.zoom >= CLOSE_FROM_ZOOM;
@@ -148,7 +151,9 @@ export function tapTarget({ pins, rings }, camera, position) {
   const point = toScreen(camera, position);
   const toPin = (pin) => pointsBetween(point, pin.shape);
   const toRing = (ring) => pointsBetween(point, ring);
-  const inReach = pins.filter((pin) => (pin.places || pin.room) && toPin(pin) <= THUMB_REACH);
+  // The user's own dot stands just outside the rim of the place that they are at, and a tap on it means that place.
+  const reachOf = ({ shape }) => Math.max(THUMB_REACH, shape.round ? shape.width / 2 + ME_SIZE / 2 : 0);
+  const inReach = pins.filter((pin) => (pin.places || pin.room) && toPin(pin) <= reachOf(pin));
   const entered = rings.filter((ring) => toRing(ring) <= ring.radius);
   return nearest(inReach, toPin) ?? nearest(entered, toRing);
 }

@@ -7,6 +7,7 @@ const QUIET_SIZE = 22;
 export const CHOSEN_SIZE = 44;
 export const DOT_SIZE = 8;
 export const ME_SIZE = 18;
+export const HAZE_SIZE = 72;
 export const LABEL_HEIGHT = 16;
 export const ROOM_TAG = { width: 52, height: 26 };
 

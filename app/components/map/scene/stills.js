@@ -32,7 +32,7 @@ export function visitsScene(cells, frame) {
 export function approachScene(place, me, frame) {
   const bounds = boundsAround(place, CHECK_IN_RADIUS_M);
   const inView = [bounds.northEast, bounds.southWest, ...(me ? [me] : [])];
-  const camera = cameraToFit(inView, frame, { inset: INSET * 0.8, mostZoom: ZOOM.street });
+  const camera = cameraToFit(inView, frame, { inset: Math.min(INSET, frame.height / 7), mostZoom: ZOOM.street });
   const spot = { place, chosen: true, ...toScreen(camera, place) };
   const pins = [groupPin({ spots: [spot], size: STILL_SIZE }, disc(spot, STILL_SIZE), camera)];
   return {

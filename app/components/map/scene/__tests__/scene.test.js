@@ -136,6 +136,15 @@ describe('markers', () => {
     expect(idsIn(ofKind(sceneOf({ places: pair(80) }), 'place'))).toEqual(['A']);
   });
 
+  test('a rough position is a haze under the markers, not a dot', () => {
+    const { pins } = sceneOf({ places: [aPlace('A', { trendScore: 9 })], me: ALIADOS, vague: true });
+    expect([...pins].sort((a, b) => a.layer - b.layer).map(({ look }) => look.kind)).toEqual([
+      'haze',
+      'label',
+      'place',
+    ]);
+  });
+
   test('places on either side of 180° cluster between them', () => {
     const places = [179.9999, -179.9999].map((lon) => aPlace(`At ${lon}`, { lat: -16.8, lon, trendScore: 8 }));
     const [cluster] = ofKind(sceneOf({ places, camera: { lat: -16.8, lon: 179.9995, zoom: ZOOM.area } }), 'cluster');
