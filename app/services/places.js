@@ -9,6 +9,7 @@ import { accountStorage } from './storage';
 const SAVE_AFTER = SECOND;
 const SAVED_TRENDING = 200;
 const SAVED_QUIET = 300;
+const QUIET = { trendScore: 0, checkins24h: 0, direction: 'steady' };
 
 /** Every query about places and rings has a key that starts with this. */
 export const PLACES_KEY = ['places'];
@@ -51,10 +52,14 @@ export const placeQuery = (id) => ({
 });
 
 function savePlaces() {
-  const places = [...usePlaces.getState().known.values()].map(({ place }) => place);
+  const entries = [...usePlaces.getState().known.values()];
+  if (entries.every(({ stamp }) => stamp === 0)) return;
+  // A score from the last run that nothing has confirmed would otherwise come back at every start.
+  const places = entries.map(({ place, stamp }) => (stamp > 0 ? place : { ...place, ...QUIET }));
+  const trending = places.filter(({ trendScore }) => trendScore > 0).sort((a, b) => b.trendScore - a.trendScore);
   accountStorage.setItem('places', [
     ...places.filter(({ trendScore }) => trendScore === 0).slice(-SAVED_QUIET),
-    ...places.filter(({ trendScore }) => trendScore > 0).slice(-SAVED_TRENDING),
+    ...trending.slice(0, SAVED_TRENDING),
   ]);
 }
 

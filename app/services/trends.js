@@ -6,7 +6,7 @@ import { queryClient } from './queryClient';
 
 // The ageing pass sends a frame for every active place at once, and the map should redraw once for them all.
 const BATCH_MS = 100;
-export const RISE_MS = 1200;
+const RISE_MS = 1200;
 
 // However busy the town is, frames cause at most this many reads of single places, and one of the lists, in a round.
 const ROUND = 10 * SECOND;

@@ -1,3 +1,4 @@
+import { WEB_APP_PATH } from '@hereabouts/core/product';
 import sharp from 'sharp';
 import { LANDMARKS, importTestTown, northOf } from '../../server/testing/test-town.js';
 import { expect, openTab, test } from '../support/fixtures.js';
@@ -5,6 +6,7 @@ import { expect, openTab, test } from '../support/fixtures.js';
 test.use({ ownServer: true });
 
 const EMPTY = 'Nothing trending here yet';
+const LIGHT_PARK = 'DAECDD';
 const shown = (locator) => locator.filter({ visible: true }).first();
 const words = (page, text) => shown(page.getByText(text));
 const checkInButton = (page) => page.getByTestId('Check-in').getByRole('button', { name: 'Check in', exact: true });
@@ -48,6 +50,15 @@ test("another person's check-in changes the map with no reload", async ({ server
   await expect(page.getByText(EMPTY)).toHaveCount(0);
 });
 
+/** Whether the screen has the light theme's park colour, which only a tile can draw. */
+async function showsPark(page) {
+  const pixels = await sharp(await page.screenshot())
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  return pixels.includes(Buffer.from(LIGHT_PARK.repeat(8), 'hex'));
+}
+
 /** The mean brightness, from 0 to 255, of a strip across the upper half of the map that is in front. */
 async function mapBrightness(page) {
   const { x, y, width, height } = await page
@@ -59,6 +70,30 @@ async function mapBrightness(page) {
   const pixels = await sharp(strip).greyscale().raw().toBuffer();
   return pixels.reduce((sum, value) => sum + value, 0) / pixels.length;
 }
+
+test('with the server out of reach, a reload shows the last streets and places under the banner', async ({
+  server,
+  openApp,
+}) => {
+  const { cafe } = await importTestTown(server.site);
+  const person = await server.signUp('offline_fox', cafe);
+  await checkInAt(person, cafe);
+  const { page } = await openApp({ person, at: cafe });
+  const marker = page.getByRole('button', { name: /^Marker: Corner Café.*score 4/ });
+  await expect(marker).toBeVisible();
+  await expect.poll(() => showsPark(page)).toBe(true);
+  await page.waitForFunction(() => localStorage.getItem('account:places')?.includes('Corner Café'));
+
+  await page.route(
+    (url) => !url.pathname.startsWith(WEB_APP_PATH),
+    (route) => route.abort(),
+  );
+  await page.routeWebSocket(/ws/, (socket) => socket.close());
+  await page.reload();
+  await expect(words(page, 'Offline')).toBeVisible();
+  await expect(marker).toBeVisible();
+  await expect.poll(() => showsPark(page)).toBe(true);
+});
 
 test('acceptance check 9: theme', async ({ server, openApp }) => {
   const { cafe } = await importTestTown(server.site);

@@ -112,3 +112,15 @@ test('places outlive the app, without any trace of when the user was there', asy
   stopAgain();
   expect(scoreOf('Cafe')).toBe(8);
 });
+
+test('the hottest places are the ones saved, and a score that no reply has confirmed is not saved again', async () => {
+  await accountStorage.setItem('places', [aPlace('Last week', { trendScore: 999 })]);
+  const stopKeeping = keepPlaces();
+  await pass(1);
+  servePlaces(Array.from({ length: 250 }, (_, index) => aPlace(`P${index}`, { trendScore: 300 - index })));
+  await queryClient.fetchQuery({ ...list, staleTime: 0 });
+  await pass(2 * SECOND);
+  stopKeeping();
+  const scores = (await accountStorage.getItem('places')).map(({ trendScore }) => trendScore);
+  expect(Math.max(...scores)).toBe(300);
+});
