@@ -38,7 +38,10 @@ export default [
       'expo/no-dynamic-env-var': 'off',
     },
   },
-  { files: ['{bench,scripts}/**', 'server/bin/**', '*/scripts/**'], rules: { 'no-console': 'off' } },
+  {
+    files: ['{bench,scripts}/**', 'e2e/screenshots.js', 'server/bin/**', '*/scripts/**'],
+    rules: { 'no-console': 'off' },
+  },
   {
     files: ['app/**/__tests__/**', 'app/testing/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

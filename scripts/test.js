@@ -29,6 +29,8 @@ function nodeTests(folders, env) {
       .map((file) => path.join(folder, file)),
   );
   const flags = [
+    // Optimising PGlite's WebAssembly costs each test file seconds that so short a run never earns back.
+    '--liftoff-only',
     '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
     '--test',
     '--test-reporter=spec',
