@@ -1,5 +1,7 @@
 import { create } from 'zustand';
+import { formPart } from '../services/pickedFiles';
 import { accountStorage, onSignOut } from '../services/storage';
+import { toast } from './dialogs';
 
 const KEY = 'draft';
 
@@ -10,11 +12,19 @@ export const draftIsEmpty = ({ text, media }) => !text.trim() && !media;
 
 export const clearDraft = () => useDraft.setState(useDraft.getInitialState());
 
+async function restoreDraft() {
+  const saved = await accountStorage.getItem(KEY);
+  if (!saved) return;
+  // A phone may clear its cache, and a browser forgets a picked file when the page is reloaded.
+  const lost = saved.media && !(await formPart(saved.media));
+  if (!draftIsEmpty(useDraft.getState())) return;
+  useDraft.setState({ ...saved, ...(lost && { media: null }) });
+  if (lost) toast(`The ${saved.media.kind} in your draft is no longer on this device.`);
+}
+
 /** Brings back the last run's draft, and saves every change until the result is called. */
 export function keepDraft() {
-  accountStorage.getItem(KEY).then((saved) => {
-    if (saved && !draftIsEmpty(saved) && draftIsEmpty(useDraft.getState())) useDraft.setState(saved);
-  });
+  restoreDraft();
   return useDraft.subscribe((draft) => {
     if (draftIsEmpty(draft)) accountStorage.removeItem(KEY);
     else accountStorage.setItem(KEY, draft);

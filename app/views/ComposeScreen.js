@@ -1,5 +1,6 @@
 import { POST_LENGTH } from '@hereabouts/core/limits';
 import { createPost } from '@hereabouts/core/wire/posts';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import Button from '../components/Button';
 import Card from '../components/Card';
@@ -17,6 +18,7 @@ import ToggleRow from '../components/ToggleRow';
 import { useNearbyPlaces } from '../hooks/useNearbyPlaces';
 import { usePlace } from '../hooks/usePlace';
 import { makeStyles } from '../hooks/useTheme';
+import { pickMedia } from '../services/media';
 import { publishDraft } from '../services/posts/publishing';
 import { draftIsEmpty, useDraft } from '../stores/draft';
 import { usePosition } from '../stores/position';
@@ -44,12 +46,14 @@ export default function ComposeScreen({ navigation, route }) {
   const located = usePosition(({ cell }) => cell !== null);
   const suspended = useSession((session) => session.suspended);
   const nearby = useNearbyPlaces();
+  // Resizing a photo takes a moment, in which the post must not go without it.
+  const picking = useMutation({ mutationFn: pickMedia, onSuccess: (media) => media && change({ media }) });
   useStartingPlace(route.params?.placeId);
 
   const { text, place, pinned } = draft;
   const textError = createPost.body.shape.text.safeParse(text).error?.issues[0].message;
   const tooFar = place && !nearby.isPending && !nearby.error && !nearby.places.some(({ id }) => id === place.id);
-  const ready = located && !suspended && !draftIsEmpty(draft) && !textError && !tooFar;
+  const ready = located && !suspended && !draftIsEmpty(draft) && !textError && !tooFar && !picking.isPending;
 
   function publish() {
     // A second tap, before the screen has gone, finds the draft already sent.
@@ -78,7 +82,7 @@ export default function ComposeScreen({ navigation, route }) {
             limit={POST_LENGTH}
             error={textError}
           />
-          <DraftMedia />
+          <DraftMedia picking={picking.isPending} onPick={picking.mutate} />
         </Card>
         {located && (
           <Card style={styles.where}>

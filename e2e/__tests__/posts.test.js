@@ -19,6 +19,14 @@ async function compose(page, text, { pinned } = {}) {
   await button(page, 'Post').click();
 }
 
+async function addPhoto(page) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Choose from gallery').click();
+  const buffer = await picture(800, 600).jpeg().toBuffer();
+  await (await choosing).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(button(page, 'Remove photo')).toBeVisible();
+}
+
 async function chooseFor(page, text, action) {
   await card(page, text)
     .getByRole('button', { name: /^Options/ })
@@ -140,8 +148,10 @@ test('acceptance check 11: Location denied', async ({ openApp }) => {
   await editor(page).fill('From nowhere');
   await expect(button(page, 'Turn on location')).toBeVisible();
   await expect(button(page, 'Post')).toBeDisabled();
+  await addPhoto(page);
   await page.reload();
   await expect(editor(page)).toHaveValue('From nowhere');
+  await expect(button(page, 'Choose from gallery')).toBeVisible();
 });
 
 test('a photo is posted at a place, once, although the upload fails and the reply is lost', async ({
@@ -151,10 +161,7 @@ test('a photo is posted at a place, once, although the upload fails and the repl
   const { centre } = emptyTown(server);
   await server.addPlace({ name: 'Corner Café', ...travel(centre, 80) });
   const { page, get } = await openApp({ at: centre, path: '/compose' });
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Choose from gallery').click();
-  const buffer = await picture(800, 600).jpeg().toBuffer();
-  await (await choosing).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await addPhoto(page);
   await page.getByRole('radio', { name: /^Corner Café/ }).click();
   await expect(page.getByText('Others see that you posted at Corner Café')).toBeVisible();
 

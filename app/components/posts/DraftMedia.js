@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
-import { discardMedia, pickMedia } from '../../services/media';
+import { discardMedia } from '../../services/media';
 import { useDraft } from '../../stores/draft';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
+import LoadingState from '../LoadingState';
 import Tappable from '../Tappable';
 import Text from '../Text';
 import PostMedia from './PostMedia';
@@ -14,21 +15,17 @@ const SOURCES = [
   { title: 'Gallery', label: 'Choose from gallery', icon: 'images', source: 'gallery', kinds: ['photo', 'video'] },
 ];
 
-async function attach({ source, kinds }) {
-  const media = await pickMedia({ source, kinds });
-  if (media) useDraft.setState({ media });
-}
-
 function detach(media) {
   useDraft.setState({ media: null });
   discardMedia(media);
 }
 
-/** The draft's photo or video, or the three ways to get one. */
-export default function DraftMedia() {
+/** The draft's photo or video, or the three ways to get one. `onPick` takes the options of `pickMedia`. */
+export default function DraftMedia({ picking, onPick }) {
   const styles = useStyles();
   const media = useDraft((draft) => draft.media);
 
+  if (picking) return <LoadingState compact label="Preparing" style={styles.preparing} />;
   if (media) {
     return (
       <View>
@@ -45,11 +42,11 @@ export default function DraftMedia() {
   }
   return (
     <View style={styles.sources}>
-      {SOURCES.map((way) => (
-        <Tappable key={way.title} label={way.label} onPress={() => attach(way)} style={styles.source}>
-          <Icon name={way.icon} tone="accentText" />
+      {SOURCES.map(({ title, label, icon, ...way }) => (
+        <Tappable key={title} label={label} onPress={() => onPick(way)} style={styles.source}>
+          <Icon name={icon} tone="accentText" />
           <Text variant="label" tone="accentText">
-            {way.title}
+            {title}
           </Text>
         </Tappable>
       ))}
@@ -59,6 +56,7 @@ export default function DraftMedia() {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   remove: { position: 'absolute', top: space.sm, right: space.sm },
+  preparing: { paddingVertical: space.xl, borderRadius: radius.md, backgroundColor: colors.well },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   source: {
     flexGrow: 1,

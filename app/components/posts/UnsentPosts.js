@@ -47,7 +47,9 @@ function UnsentPost({ entry }) {
       </Text>
       {note ? (
         <View style={styles.actions}>
-          <Button compact title="Retry" icon="refresh" onPress={() => retryPost(entry)} />
+          {entry.failure?.code !== 'file_gone' && (
+            <Button compact title="Retry" icon="refresh" onPress={() => retryPost(entry)} />
+          )}
           {editable && <Button compact kind="secondary" title="Edit" onPress={edit} />}
           <Button compact kind="plain" title="Discard" onPress={() => discardUnsent(entry)} />
         </View>

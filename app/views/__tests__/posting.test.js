@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE } from '@hereabouts/core/time';
 import { getNearby, getPlace } from '@hereabouts/core/wire/places';
 import { createPost, deletePost, getFeed, likePost, pinPost, unlikePost } from '@hereabouts/core/wire/posts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { standAt } from '../../services/position';
 import { keepFeed } from '../../services/posts/lists';
 import { postOutbox, publishDraft } from '../../services/posts/publishing';
@@ -204,6 +205,17 @@ describe('Compose', () => {
     type('x'.repeat(501));
     expect(screen.getByText('Use at most 500 characters.')).toBeOnTheScreen();
     expect(button('Post')).toBeDisabled();
+  });
+
+  test('it cannot post while a photo is on its way into the draft', async () => {
+    let backOut;
+    launchImageLibraryAsync.mockReturnValueOnce(new Promise((resolve) => (backOut = resolve)));
+    await openCompose();
+    type('Hello');
+    await press('Choose from gallery');
+    await waitFor(() => expect(button('Post')).toBeDisabled());
+    await act(async () => backOut({ assets: null }));
+    await waitFor(() => expect(button('Post')).toBeEnabled());
   });
 
   test('opened from a distant place, it says so until another is chosen', async () => {
