@@ -37,7 +37,7 @@ const HEIC = { kind: 'photo', clean: cleanInWorker };
 const VIDEO = { kind: 'video', clean: cleanInWorker };
 const FORMATS = { jpg: PHOTO, png: PHOTO, apng: PHOTO, webp: PHOTO, heic: HEIC, mp4: VIDEO, m4v: VIDEO, mov: VIDEO };
 
-/** Judges an upload by its content, and gives `{kind, extension, bytes}` with nothing left but picture and sound. */
+/** Judges an upload by its content, and gives `{kind, extension, bytes, size}` with nothing left but picture and sound. */
 export async function cleanUpload(file) {
   const format = FORMATS[(await fileTypeFromFile(file))?.ext];
   if (!format) throw wrongType();

@@ -15,7 +15,8 @@ function checkSize({ width, height }) {
 async function encode(image, transparent) {
   image.autoOrient().resize(LONGEST_EDGE, LONGEST_EDGE, { fit: 'inside', withoutEnlargement: true });
   const extension = transparent ? 'webp' : 'jpg';
-  return { extension, bytes: await image.toFormat(extension, { quality: 85 }).toBuffer() };
+  const { data: bytes, info } = await image.toFormat(extension, { quality: 85 }).toBuffer({ resolveWithObject: true });
+  return { extension, bytes, size: `${info.width}x${info.height}` };
 }
 
 export async function cleanPhoto(file) {

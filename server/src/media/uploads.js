@@ -23,8 +23,9 @@ export function createUploads({ db, clock, config, jobs, media }) {
     }
   });
 
-  async function keep(ownerId, { kind, extension, bytes }) {
-    const url = `/media/${unguessable()}.${extension}`;
+  async function keep(ownerId, { kind, extension, bytes, size }) {
+    // A photo's name ends in its size, so that the app can frame it before it has loaded.
+    const url = `/media/${unguessable()}${size ? `-${size}` : ''}.${extension}`;
     // The row goes first, so that the sweep knows of every file.
     await db
       .insertInto('media')

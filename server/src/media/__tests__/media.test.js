@@ -40,7 +40,9 @@ describe('photos', () => {
 
   test('a sideways photo is turned upright, and a huge one is scaled down', async () => {
     const sideways = await picture(4000, 1000).withMetadata({ orientation: 6 }).jpeg().toBuffer();
-    const { width, height } = await sharp(await download(await upload(sideways))).metadata();
+    const url = await upload(sideways);
+    assert.match(url, /-512x2048\.jpg$/);
+    const { width, height } = await sharp(await download(url)).metadata();
     assert.deepEqual([width, height], [512, 2048]);
   });
 
