@@ -1,6 +1,7 @@
 import { BlockList, isIP } from 'node:net';
 import path from 'node:path';
 import { SEND_BURST, SENDS_PER_SECOND } from '@hereabouts/core/limits';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { OperatorError } from './errors.js';
 
@@ -24,16 +25,20 @@ const whole = (least, most) => {
   return z.coerce.number({ error }).int(error).min(least, error).max(most, error);
 };
 const secret = z.string().min(32, 'must have at least 32 characters');
-const proxies = z
+const PROXY_HINT = "must list the proxy's addresses or ranges, such as 127.0.0.1 or 10.0.0.0/24";
+const proxyList = z
   .string()
   .transform((list) => list.split(',').map((entry) => entry.trim()))
-  .pipe(
-    z.array(
-      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
-        error: "must list the proxy's addresses or ranges, such as 127.0.0.1 or 10.0.0.0/24",
-      }),
-    ),
-  );
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], { error: PROXY_HINT })));
+
+// Taken at its word, `true` would let any caller name their own address, and so dodge the limits on it.
+const isNearbyProxy = (address, hop) =>
+  hop === 0 &&
+  ipaddr.isValid(address) &&
+  ['loopback', 'private', 'uniqueLocal'].includes(ipaddr.process(address).range());
+const proxies = z.union([z.stringbool().transform((on) => (on ? isNearbyProxy : undefined)), proxyList], {
+  error: PROXY_HINT,
+});
 
 /** Every setting, by the name of its environment variable. */
 const Settings = z.object({

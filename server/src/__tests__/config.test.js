@@ -20,13 +20,22 @@ test('local mode needs a loopback host, a loopback address and no proxy', () => 
   assert.equal(localMode({ PUBLIC_URL: PUBLISHED.PUBLIC_URL, TLS_CERT: 'a', TLS_KEY: 'b' }), false);
 });
 
+test('TRUST_PROXY=true trusts one proxy, on this machine or a private network', () => {
+  const trusts = readConfig({ ...PUBLISHED, TRUST_PROXY: 'true' }).TRUST_PROXY;
+  assert.deepEqual(
+    [trusts('::ffff:10.0.0.2', 0), trusts('10.0.0.3', 1), trusts('81.2.69.142', 0)],
+    [true, false, false],
+  );
+  assert.equal(readConfig({ TRUST_PROXY: 'false' }).localMode, true);
+});
+
 for (const [env, names] of [
   [{ PORT: 'eighty' }, /PORT/],
   [{ PUBLIC_URL: 'http://hereabouts.example', TRUST_PROXY: '127.0.0.1' }, /PUBLIC_URL must be HTTPS/],
   [{ PUBLIC_URL: 'http://127.0.0.1.example' }, /PUBLIC_URL must be HTTPS/],
   [{ PUBLIC_URL: 'http://localhost/app' }, /PUBLIC_URL must be an origin/],
   [PUBLISHED, /TLS_CERT.*TRUST_PROXY/],
-  [{ ...PUBLISHED, TRUST_PROXY: 'true' }, /TRUST_PROXY must list/],
+  [{ ...PUBLISHED, TRUST_PROXY: 'nginx' }, /TRUST_PROXY must list/],
   [{ TLS_CERT: 'cert.pem' }, /TLS_KEY/],
   [{ DATABASE_URL: 'mysql://db' }, /DATABASE_URL/],
   [{ REDIS_URL: 'redis://localhost' }, /REDIS_URL needs DATABASE_URL/],

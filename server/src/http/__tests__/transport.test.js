@@ -92,6 +92,7 @@ test(
 test('a forwarded address is believed only from the declared proxy', async (t) => {
   for (const [TRUST_PROXY, believed] of [
     ['127.0.0.1', '198.51.100.7'],
+    ['true', '198.51.100.7'],
     ['192.0.2.0/24', '127.0.0.1'],
   ]) {
     const server = await serverFor(t, { PUBLIC_URL, TRUST_PROXY });
