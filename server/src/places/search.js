@@ -32,6 +32,8 @@ export async function searchNearby(db, cell, typed) {
     when ${holdsAsWritten(text)} then 3
     else 4 end`;
   const matches = listedPlaces(db)
+    // Either kind of match holds the first word, and this one test turns away nearly every place.
+    .where(holds(words[0]))
     .where(sql`(${everyWord(holdsAsWritten)} or ${holds(`\t${unspaced(text)}`)})`)
     .where(inCircle(centre, SEARCH_RADIUS_M));
   return readList(db, matches.orderBy(quality).orderBy(remoteness(centre)).orderBy('id').limit(SEARCH_COUNT));

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, test } from 'node:test';
+import { sql } from 'kysely';
+import { until } from '../../../testing/client.js';
 import { runProgram } from '../../../testing/process.js';
 import { startTestServer } from '../../../testing/server.js';
 import { LANDMARKS, TEST_TOWN, importTestTown } from '../../../testing/test-town.js';
@@ -65,6 +67,25 @@ test('any newer file retires a place that has closed or become sensitive', async
   const now = [node(301, [0, 0], { amenity: 'clinic' }), node(302, [0, 0], { ...cafe('Café'), disused: 'yes' })];
   assert.equal((await importAs('now.osm.pbf', now)).places.retired, 2);
   assert.deepEqual([(await placeOf(301)).retired, (await placeOf(302)).retired], [true, true]);
+});
+
+const onPostgres = { skip: !process.env.TEST_POSTGRES_URL && 'the embedded database has one connection' };
+
+test('an import and a rescoring of the same places do not deadlock', onPostgres, async () => {
+  const { db, trends } = server.site;
+  const file = [node(401, [0, 0], cafe('First')), node(402, [0, 0], cafe('Second'))];
+  await importAs('locks.osm.pbf', file);
+  await sql`update places set id = case source_id when 'node/401' then 'b' else 'a' end
+    where source_id in ('node/401', 'node/402')`.execute(db);
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  let importing;
+  await db.transaction().execute(async (trx) => {
+    await trends.recount(trx, ['a']);
+    importing = importAs('locks.osm.pbf', file);
+    await until(async () => (await waiting.execute(db)).rows.length);
+    await trends.recount(trx, ['b']);
+  });
+  assert.equal((await importing).places.unchanged, 2);
 });
 
 const MANY = asPbf([
