@@ -38,12 +38,17 @@ async function mayUseCamera() {
 async function preparePhoto(asset, longestSide) {
   const context = ImageManipulator.manipulate(asset.uri);
   const held = [context];
+  async function render() {
+    held.push(await context.renderAsync());
+    return held.at(-1);
+  }
   try {
-    if (Math.max(asset.width, asset.height) > longestSide) {
-      context.resize(asset.width >= asset.height ? { width: longestSide } : { height: longestSide });
+    // The picker's own figures are 0 when the system does not know them.
+    const size = asset.width && asset.height ? asset : await render();
+    if (Math.max(size.width, size.height) > longestSide) {
+      context.resize(size.width >= size.height ? { width: longestSide } : { height: longestSide });
     }
-    const image = await context.renderAsync();
-    held.push(image);
+    const image = await render();
     const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     return { kind: 'photo', uri, mimeType: 'image/jpeg', width, height };
   } finally {
@@ -75,6 +80,8 @@ export async function pickMedia({ source, kinds = ['photo'], square = false, lon
     const { assets } = await launch({
       mediaTypes: kinds.map((kind) => (kind === 'video' ? 'videos' : 'images')),
       videoMaxDuration: VIDEO_SECONDS,
+      // Otherwise iOS may refuse a video that it has moved to iCloud.
+      shouldDownloadFromNetwork: true,
       ...(square && { allowsEditing: true, aspect: [1, 1] }),
     });
     [asset] = assets ?? [];

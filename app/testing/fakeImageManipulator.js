@@ -7,12 +7,16 @@ export const SaveFormat = { JPEG: 'jpeg' };
 /** Writes an empty file where the real module would, and reports the size that it was asked to resize to. */
 export const ImageManipulator = {
   manipulate() {
-    let size = {};
+    let size = { width: 3000, height: 4000 };
     const saveAsync = async () => {
       const file = new File(Paths.cache, 'ImageManipulator', `${++saves}.jpg`);
       file.create({ intermediates: true });
       return { uri: file.uri, ...size };
     };
-    return { resize: (to) => (size = to), renderAsync: async () => ({ saveAsync, release() {} }), release() {} };
+    return {
+      resize: (to) => (size = to),
+      renderAsync: async () => ({ ...size, saveAsync, release() {} }),
+      release() {},
+    };
   },
 };

@@ -32,6 +32,11 @@ test('a photo is shrunk along its longer side, uploaded, and leaves no file behi
   await expect(sendMedia(photo)).rejects.toMatchObject({ code: 'file_gone' });
 });
 
+test('a photo whose size the picker does not know is shrunk too', async () => {
+  galleryGives({ type: 'image', width: 0, height: 0 });
+  expect(await pick()).toMatchObject({ height: 1600 });
+});
+
 test("a file outside the app's cache is never deleted", async () => {
   const original = galleryGives({ type: 'image', width: 30, height: 40 }, Paths.document);
   await pick();
