@@ -12,20 +12,29 @@ import Text from '../Text';
 export default function MessagePhoto({ rowKey, message: { photo, imageUrl }, entry, strength }) {
   const styles = useStyles();
   const offline = useNetwork((network) => network.offline);
-  const [wasBroken, setBroken] = useState(false);
+  const source = photo?.uri ?? serverUrl(imageUrl);
+  // Rows are recycled, so the failure is remembered with its photo.
+  const [brokenSource, setBrokenSource] = useState(null);
+  const isBroken = brokenSource === source;
   const percent = Math.round((entry?.progress ?? 0) * 100);
 
   return (
     <View style={[styles.frame, { aspectRatio: photoShape({ photo, url: imageUrl }) }]}>
       <Icon name="image-outline" size={32} tone="faint" />
+      {isBroken && !entry && (
+        <Text variant="caption" tone="faint" centred>
+          {"Didn't load. Tap to open."}
+        </Text>
+      )}
       <Image
         // A photo that failed to load gets another go when the network changes.
-        key={wasBroken && offline}
-        source={photo?.uri ?? serverUrl(imageUrl)}
+        key={isBroken && offline}
+        source={source}
         recyclingKey={rowKey}
         cachePolicy="memory"
         accessibilityLabel=""
-        onError={() => setBroken(true)}
+        onLoad={() => setBrokenSource(null)}
+        onError={() => setBrokenSource(source)}
         style={[StyleSheet.absoluteFill, { opacity: 0.3 + 0.7 * strength }]}
       />
       {entry && !entry.failure && (

@@ -1,9 +1,9 @@
 import { getNearby, getTrending } from '@hereabouts/core/wire/places';
-import { ApiError, call } from '../../services/api';
+import { call, unlessApiError } from '../../services/api';
 import { setDraftPhoto } from '../../services/composing';
 import { PHOTO_SOURCES, pickMedia } from '../../services/media';
 import { changeDraft } from '../../stores/chatDrafts';
-import { showActions, toast } from '../../stores/dialogs';
+import { showActions } from '../../stores/dialogs';
 
 const PLACES_OFFERED = 6;
 
@@ -13,21 +13,28 @@ async function attachPhoto(cell, source) {
 }
 
 /** What trends around the room, then what is simply near it. Namesakes could not be told apart, so only one shows. */
-async function placesAround(cell) {
-  const replies = await Promise.all([getTrending, getNearby].map((route) => call(route, { query: { cell } })));
+async function placesAround(cell, signal) {
   const byName = new Map();
-  for (const place of replies.flatMap(({ places }) => places))
-    if (!byName.has(place.name)) byName.set(place.name, place);
+  for (const route of [getTrending, getNearby]) {
+    if (byName.size >= PLACES_OFFERED) break;
+    const { places } = await call(route, { query: { cell }, signal });
+    for (const place of places) if (!byName.has(place.name)) byName.set(place.name, place);
+  }
   return [...byName.values()].slice(0, PLACES_OFFERED);
 }
 
 async function attachPlace(cell) {
+  const title = 'Share a place';
+  const retry = { label: 'Retry', icon: 'refresh', onPress: () => attachPlace(cell) };
+  // Closing this sheet ends the search, so that a slow answer cannot open another over whatever the user does next.
+  const search = new AbortController();
+  showActions({ title, message: 'Looking around…', actions: [] }).then(() => search.abort());
   try {
-    const places = await placesAround(cell);
-    if (places.length === 0) return toast('There are no places around here to share.');
+    const places = await placesAround(cell, search.signal);
+    if (search.signal.aborted) return;
     const placeId = await showActions({
-      title: 'Share a place',
-      message: 'Any other can be shared from its own page.',
+      title,
+      message: places.length > 0 ? 'Any other can be shared from its own page.' : 'There are no places around here.',
       actions: places.map(({ id, name, trendScore }) => ({
         label: name,
         icon: trendScore > 0 ? 'flame' : 'location-outline',
@@ -36,8 +43,8 @@ async function attachPlace(cell) {
     });
     if (placeId) changeDraft(cell, { placeId });
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    toast(error.message);
+    unlessApiError(error);
+    if (!search.signal.aborted) await showActions({ title, message: error.message, actions: [retry] });
   }
 }
 

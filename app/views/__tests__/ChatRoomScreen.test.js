@@ -1,7 +1,7 @@
 import { cellCentre, neighbours } from '@hereabouts/core/cells';
 import { DAY, MINUTE, SECOND } from '@hereabouts/core/time';
 import { markRead } from '@hereabouts/core/wire/chat';
-import { getPlace } from '@hereabouts/core/wire/places';
+import { getNearby, getPlace, getTrending } from '@hereabouts/core/wire/places';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { standAt } from '../../services/position';
@@ -184,6 +184,22 @@ test('a shared place shows its live score and opens its page', async () => {
   expect(screen.getByLabelText('Trend score 8')).toBeOnTheScreen();
   await press(screen.getByText('Corner Café'));
   expect(currentRoute()).toMatchObject({ name: 'PlaceDetail', params: { placeId: 'p1' } });
+});
+
+test('the list of places to share offers Retry, and does not open once the user has given up on it', async () => {
+  await signedInToChat();
+  await show();
+  await press(button('Add a photo or place'));
+  await press(button('Share a place'));
+  let answer;
+  fakeServer.on(getTrending, () => new Promise((resolve) => (answer = resolve)));
+  fakeServer.on(getNearby, { places: [] });
+  await press(button('Retry'));
+  expect(screen.getByText('Looking around…')).toBeOnTheScreen();
+  await press(button('Cancel'));
+  answer({ places: [] });
+  await pass(SECOND);
+  expect(screen.queryByText('Share a place')).toBeNull();
 });
 
 test('an unreachable room offers Retry, and a bad link says so', async () => {
