@@ -1,7 +1,7 @@
 import { picture } from '../../server/testing/pictures.js';
 import { importTestTown } from '../../server/testing/test-town.js';
 import { expect, test } from '../support/fixtures.js';
-import { expectAccessible, screenshot } from '../support/looks.js';
+import { expectAccessible, expectToFit, screenshot, setTextSize } from '../support/looks.js';
 import { signInByEmail } from '../support/signIn.js';
 
 // The smallest phone, where things are likeliest to collide.
@@ -10,11 +10,11 @@ test.use({ ownServer: true, viewport: { width: 320, height: 568 } });
 /** Gives every screen something to show, with the longest handle and with text that runs right to left. */
 async function liven(server) {
   const { cafe } = await importTestTown(server.site);
-  const neighbour = await server.signUp('a_twenty_letter_name', cafe);
+  const neighbour = await server.signUp('W'.repeat(20), cafe);
   const { url } = (await neighbour.upload(await picture(640, 480).jpeg().toBuffer())).body;
   await neighbour.post('/checkins', { placeId: cafe.id, lat: cafe.lat, lon: cafe.lon });
   await neighbour.post('/posts', { text: 'قهوة ممتازة هنا', mediaUrl: url, placeId: cafe.id });
-  await neighbour.put('/reviews', { placeId: cafe.id, stars: 4, text: 'Good coffee, slow queue.' });
+  await neighbour.put('/reviews', { placeId: cafe.id, stars: 4, text: `Good coffee. ${'Longword'.repeat(9)}` });
   const room = await neighbour.socket(`/ws?chat=${cafe.cell}`);
   room.send({ type: 'send', text: 'מישהו בסביבה?' });
   await room.next('message');
@@ -22,7 +22,7 @@ async function liven(server) {
   return cafe;
 }
 
-test('all 14 screens have nothing serious for axe and no small target, in light and dark', async ({
+test('all 14 screens pass axe in light and dark, have no small target, and fit at usual and double text size', async ({
   server,
   openGuest,
 }) => {
@@ -51,7 +51,7 @@ test('all 14 screens have nothing serious for axe and no small target, in light 
     ['map', '/map', 'OpenStreetMap'],
     ['place', `/places/${cafe.id}`, 'Good coffee'],
     ['check-in', `/places/${cafe.id}/check-in`, cafe.name],
-    ['chats', '/chats', '1 member'],
+    ['chats', '/chats', /\d members?/],
     ['room', `/chats/${cafe.cell}`, 'מישהו בסביבה?'],
     ['compose', '/compose', 'This area'],
     ['feed', '/feed', 'قهوة ممتازة هنا'],
@@ -67,4 +67,13 @@ test('all 14 screens have nothing serious for axe and no small target, in light 
 
   await press('Delete account');
   await inspect('dialog', 'Delete your account?');
+
+  await setTextSize(page, 2);
+  for (const [name, path, sign] of [['explore', '/explore', cafe.name], ...SCREENS]) {
+    await page.goto(`${server.url}/app${path}`);
+    await expect(page.getByText(sign).first()).toBeAttached();
+    await screenshot(page, `large-${name}`);
+    await expectToFit(page, `${name} with large text`);
+  }
+  await expect(page.getByText('Area chats')).toHaveCSS('font-size', '32px');
 });
