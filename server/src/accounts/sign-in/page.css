@@ -133,10 +133,12 @@ input[aria-invalid='true'] {
   outline-color: var(--danger);
 }
 #code {
-  font-size: 1.5rem;
   font-weight: 800;
-  letter-spacing: 0.3em;
   text-align: center;
+}
+#code[inputmode='numeric'] {
+  font-size: 1.5rem;
+  letter-spacing: 0.3em;
 }
 button,
 .button {
