@@ -29,7 +29,7 @@ export default function DraftMedia({ picking, onPick }) {
   if (media) {
     return (
       <View>
-        <PostMedia kind={media.kind} uri={media.uri} label={`Your ${media.kind}`} />
+        <PostMedia kind={media.kind} uri={media.uri} picked={media} label={`Your ${media.kind}`} />
         <IconButton
           kind="floating"
           icon="close"

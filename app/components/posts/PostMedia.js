@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themes } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
+import { photoShape } from '../../utils/photoShape';
 import Icon from '../Icon';
 import ImageViewer from '../ImageViewer';
 import Tappable from '../Tappable';
@@ -41,12 +42,15 @@ function Video({ uri, label }) {
   );
 }
 
-/** A post's photo, which opens on the whole screen, or its video, which plays when asked. `kind` says which. */
-export default function PostMedia({ kind, uri, label }) {
+/**
+ * A post's photo, which opens on the whole screen, or its video, which plays when asked. `kind` says which.
+ * It is framed in its own shape, which `picked` gives for a file that is still on the phone.
+ */
+export default function PostMedia({ kind, uri, picked, label }) {
   const styles = useStyles();
   const Media = kind === 'video' ? Video : Photo;
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { aspectRatio: photoShape({ photo: picked, url: uri }) }]}>
       <Icon name="image-outline" size={32} tone="faint" />
       {/* The key stops a recycled row from showing, or playing, the last post's media. */}
       <Media key={uri} uri={uri} label={label} />
@@ -56,7 +60,6 @@ export default function PostMedia({ kind, uri, label }) {
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   frame: {
-    aspectRatio: 4 / 3,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,

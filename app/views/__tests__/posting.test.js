@@ -121,6 +121,14 @@ describe('Feed', () => {
     expect(screen.queryByText('Old')).toBeNull();
   });
 
+  test('an upright photo is framed upright', async () => {
+    await openFeed(aPost('Tower', { mediaType: 'photo', mediaUrl: '/media/tower-1200x1600.jpg' }));
+    await screen.findByText('Tower');
+    expect(JSON.stringify(screen.toJSON(), ['children', 'props', 'style', 'aspectRatio'])).toContain(
+      '"aspectRatio":0.75',
+    );
+  });
+
   test('a video gets a player', async () => {
     await openFeed(aPost('Watch', { mediaType: 'video', mediaUrl: '/media/clip.mp4' }));
     const frame = await screen.findByLabelText('Video by marta');
