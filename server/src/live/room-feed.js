@@ -51,10 +51,20 @@ export function feedRooms({ bus, chat, visibility }, hub) {
     for (const cell of cells) hub.dismiss(hub.linksIn(cell), CLOSE_CODES.resync);
   });
 
+  // For each replay whose read is out, what has been removed since it began. The read may or may not show that.
+  const replays = new Set();
+  bus.on('chat-removed', (messages) => replays.forEach((removed) => removed.push(messages)));
+
   /** A block is never announced: the other side's messages leave, or come back, as any message does. */
   async function replay(link, senderIds) {
-    const messages = await chat.history.sentBy(senderIds, link.cell, MOST_REPLAYED);
-    if (messages.length === MOST_REPLAYED) return hub.dismiss([link], CLOSE_CODES.resync);
+    const removed = [];
+    replays.add(removed);
+    const reading = chat.history.sentBy(senderIds, link.cell, MOST_REPLAYED);
+    const messages = await reading.finally(() => replays.delete(removed));
+    const isInDoubt = removed
+      .flat()
+      .some(({ chatId, senderId }) => chatId === link.cell && senderIds.includes(senderId));
+    if (isInDoubt || messages.length === MOST_REPLAYED) return hub.dismiss([link], CLOSE_CODES.resync);
     for (const message of messages) {
       link.write((link.person.blocked.has(message.senderId) ? removalEntry : messageEntry)(message).bytes);
     }

@@ -111,6 +111,21 @@ describe('removals', () => {
     assert.deepEqual([await isServed(imageUrl), existsSync(server.site.media.fileOf(imageUrl))], [false, false]);
   });
 
+  test('a message deleted while an unblock is reading it does not come back', async (t) => {
+    const [ann, bob] = await several(2, freshSpot());
+    await ann.post('/blocks', { userId: bob.id });
+    const { id } = await bob.say('fleeting');
+    const { history, deleteOwn } = server.site.chat;
+    const { sentBy } = history;
+    t.mock.method(history, 'sentBy', async (senderIds, ...rest) => {
+      const read = await sentBy(senderIds, ...rest);
+      if (senderIds.includes(bob.id)) await deleteOwn(bob.id, id);
+      return read;
+    });
+    await ann.delete(`/blocks/${bob.id}`);
+    assert.deepEqual([await ann.closed, ann.ofType('message')], [CLOSE_CODES.resync, []]);
+  });
+
   test('a message and its image last exactly 24 hours, whether or not a purge has run', async () => {
     const [ann, bob] = await several(2, freshSpot());
     const { id, imageUrl } = await ann.say(null, { imageUrl: await upload(ann) });
