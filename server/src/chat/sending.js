@@ -5,6 +5,9 @@ import { Refusal, invalid, notFound, rateLimited, suspended, unauthorized } from
 import { timeOrderedId } from '../ids.js';
 import { firstSendId } from './queries.js';
 
+// A refused send may repeat one that was stored, which takes a query to find out. A flood must not get one each.
+export const REPEAT_CHECKS = { burst: 100, interval: SECOND / 2 };
+
 /** Who may send what, and what a repeated send is answered with. */
 export function createSending(site, writer, history) {
   const { db, clock, config, limiter, users } = site;
@@ -44,6 +47,8 @@ export function createSending(site, writer, history) {
       await admit(user, cell, content);
     } catch (error) {
       if (!clientId || !(error instanceof Refusal)) throw error;
+      const wait = await limiter.take(`repeat-checks:${user.id}`, REPEAT_CHECKS);
+      if (wait) throw rateLimited(wait);
       // The first try may have been allowed, and may even be waiting for its commit.
       await writer.settled();
       return { outcome: firstSend(user, cell, clientId, error) };

@@ -6,6 +6,7 @@ import { CLOSE_CODES } from '@hereabouts/core/wire/frames';
 import { sql } from 'kysely';
 import { chatter, freshSpot } from '../../../testing/chat.js';
 import { startTestServer } from '../../../testing/server.js';
+import { REPEAT_CHECKS } from '../sending.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -80,6 +81,14 @@ test('a sender gets a burst of five, then one a second, across all their sockets
   await server.advance(SECOND);
   assert.equal((await ann.say('m6', { clientId: 'c6' })).text, 'm6');
   assert.equal((await ann.say('m7', { clientId: 'c7' })).code, 'rate_limited');
+});
+
+test('a flood of refused sends stops being looked up', async () => {
+  const ann = await chatter(server, freshSpot(), freshSpot().cell);
+  for (let n = 0; n <= REPEAT_CHECKS.burst; n++) ann.send({ type: 'send', text: 'from afar', clientId: `c${n}` });
+  await ann.settle();
+  const codes = ann.ofType('error').map(({ code }) => code);
+  assert.deepEqual(codes.slice(-2), ['out_of_area', 'rate_limited']);
 });
 
 test('a resend after a lost echo makes one message, even an hour later and from far away', async () => {
