@@ -128,12 +128,15 @@ test('a room of 10,000 is opened by reading one page of rows, with or without st
   );
 
   const rowsRead = (plan) =>
-    (plan['Relation Name']?.startsWith('messages') ? plan['Actual Rows'] + (plan['Rows Removed by Filter'] ?? 0) : 0) +
-    (plan.Plans ?? []).reduce((sum, child) => sum + rowsRead(child), 0);
+    (plan['Relation Name']?.startsWith('messages')
+      ? (plan['Actual Rows'] + (plan['Rows Removed by Filter'] ?? 0)) * plan['Actual Loops']
+      : 0) + (plan.Plans ?? []).reduce((sum, child) => sum + rowsRead(child), 0);
   for (const prepare of [sql`select`, sql`analyze`]) {
     await prepare.execute(db);
-    for (const { cell } of [packed, quiet]) {
-      const query = newestIn(cell, { viewerId: ann.id, now, limit: 100 });
+    const page = (chatId, viewerId = ann.id) => newestIn(chatId, { viewerId, now, limit: 100 });
+    // A list of rooms joins to the same query, and there the planner does not know which room it is for.
+    const joined = sql`select * from unnest(${[packed.cell, ...neighbours(packed.cell)]}::text[]) room, lateral (${page(sql`room`, null)}) page`;
+    for (const query of [page(packed.cell), page(quiet.cell), joined]) {
       const { rows } = await sql`explain (analyze, format json) ${query}`.execute(db);
       const [{ Plan }] = Object.values(rows[0])[0];
       assert.ok(rowsRead(Plan) > 0 && rowsRead(Plan) < 150, JSON.stringify(Plan));
