@@ -2,6 +2,8 @@ import { PHOTO_BYTES, VIDEO_BYTES, VIDEO_SECONDS } from '@hereabouts/core/limits
 import { Refusal, tooLarge } from '../errors.js';
 
 export const MOST_PIXELS = 64_000_000;
+/** Of one account's photos and videos at any time: forty of the largest videos. Nobody fills the disk alone. */
+export const MOST_BYTES_KEPT = 40 * VIDEO_BYTES;
 
 const megabytes = (bytes) => bytes / 1024 / 1024;
 
@@ -13,3 +15,8 @@ export const tooLong = () => new Refusal(422, 'too_long', `A video can be up to 
 
 export const tooManyBytes = () =>
   tooLarge(`A photo can be up to ${megabytes(PHOTO_BYTES)} MB, and a video up to ${megabytes(VIDEO_BYTES)} MB.`);
+
+export const noRoomLeft = () =>
+  tooLarge(
+    `An account can hold ${megabytes(MOST_BYTES_KEPT)} MB of photos and videos. Delete some, or wait for them to expire.`,
+  );

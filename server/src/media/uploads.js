@@ -5,7 +5,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { HOUR, MINUTE } from '@hereabouts/core/time';
 import { cleanUpload } from './clean.js';
-import { tooManyBytes } from './refusals.js';
+import { MOST_BYTES_KEPT, noRoomLeft, tooManyBytes } from './refusals.js';
 
 const UNATTACHED_FOR = HOUR;
 
@@ -23,13 +23,23 @@ export function createUploads({ db, clock, config, jobs, media }) {
     }
   });
 
+  async function bytesKeptBy(ownerId) {
+    const { total } = await db
+      .selectFrom('media')
+      .select((eb) => eb.fn.sum('bytes').as('total'))
+      .where('ownerId', '=', ownerId)
+      .executeTakeFirst();
+    return total ?? 0;
+  }
+
   async function keep(ownerId, { kind, extension, bytes, size }) {
+    if ((await bytesKeptBy(ownerId)) + bytes.length > MOST_BYTES_KEPT) throw noRoomLeft();
     // A photo's name ends in its size, so that the app can frame it before it has loaded.
     const url = `/media/${unguessable()}${size ? `-${size}` : ''}.${extension}`;
     // The row goes first, so that the sweep knows of every file.
     await db
       .insertInto('media')
-      .values({ url, ownerId, kind, expiresAt: clock.now() + UNATTACHED_FOR })
+      .values({ url, ownerId, kind, bytes: bytes.length, expiresAt: clock.now() + UNATTACHED_FOR })
       .execute();
     try {
       await writeFile(media.fileOf(url), bytes, { mode: 0o600, flush: true });

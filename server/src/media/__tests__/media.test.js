@@ -10,6 +10,7 @@ import sharp from 'sharp';
 import { photoTakenAt, picture } from '../../../testing/pictures.js';
 import { realData, skipWithout, skipWithoutRealData } from '../../../testing/programs.js';
 import { startTestServer } from '../../../testing/server.js';
+import { MOST_BYTES_KEPT } from '../refusals.js';
 
 let server, ann;
 before(async () => {
@@ -166,6 +167,17 @@ describe('the life of an upload', () => {
     await server.advance(HOUR);
     assert.deepEqual([unused, used].map(server.site.media.fileOf).map(existsSync), [false, true]);
     assert.deepEqual(readdirSync(incoming()), []);
+  });
+
+  test('an account that is full is refused until something of its own goes', async () => {
+    const hoarder = await server.signUp('hoarder');
+    const photo = await picture().jpeg().toBuffer();
+    const url = await upload(photo, hoarder);
+    await server.site.media.update(server.site.db, url, { bytes: MOST_BYTES_KEPT });
+    assert.equal(refusalOf(await hoarder.upload(photo)), '413 too_large');
+    await upload(photo, ann);
+    await server.advance(HOUR);
+    await upload(photo, hoarder);
   });
 
   test('nothing else in the folder is served', async () => {

@@ -1,0 +1,1 @@
+export default [`alter table media add bytes bigint not null default 0`];
