@@ -92,6 +92,20 @@ describe('Feed', () => {
     expect(await screen.findByText('Second')).toBeOnTheScreen();
   });
 
+  test('it starts again from the top when the item that marked its place has been deleted', async () => {
+    await signedIn({ at: ALIADOS });
+    let first = pageOf([aPost('Deleted')], true);
+    fakeServer.on(getFeed, ({ query }) => {
+      if (!query.before) return first;
+      first = pageOf([aPost('Survivor')]);
+      return refusal(404, 'not_found');
+    });
+    await renderScreen(FeedScreen);
+    expect(await screen.findByText('Survivor')).toBeOnTheScreen();
+    expect(fakeServer.requestsTo(getFeed).map(({ query }) => query.before)).toContain('Deleted');
+    expect(screen.queryByText("That didn't load")).toBeNull();
+  });
+
   test('a like shows at once, and is undone with the reason if it fails', async () => {
     await openFeed(aPost('Hello', { likeCount: 2 }));
     fakeServer.on(likePost, { liked: true, likeCount: 5 });
