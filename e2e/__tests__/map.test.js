@@ -48,6 +48,18 @@ test("another person's check-in changes the map with no reload", async ({ server
   await checkInAt(await server.signUp('passer_by', cafe), cafe);
   await expect(page.getByRole('button', { name: /^Marker: Corner Café.*score 4/ })).toBeVisible();
   await expect(page.getByText(EMPTY)).toHaveCount(0);
+
+  // A drag of the sheet's handle is not also a press on it, which would raise the sheet.
+  const handle = page.getByRole('button', { name: /^Trending now/ });
+  const { x, y } = await handle.boundingBox();
+  await page.mouse.move(x + 20, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + 190, { steps: 6 });
+  await page.mouse.up();
+  await expect.poll(async () => (await handle.boundingBox()).y).toBeGreaterThan(y + 100);
+  await page.getByRole('button', { name: 'List what is on the map' }).click();
+  await expect(page.getByRole('dialog').getByText('Corner Café')).toBeVisible();
+  await expect(page.locator('[aria-expanded=true]')).toHaveCount(0);
 });
 
 /** Whether the screen has the light theme's park colour, which only a tile can draw. */
@@ -103,20 +115,24 @@ test('acceptance check 9: theme', async ({ server, openApp }) => {
   await expect(marker).toBeVisible();
   await expect.poll(() => mapBrightness(page)).toBeGreaterThan(170);
 
-  // Explore stays mounted on its tab while the theme changes.
+  const lightPicture = await marker.locator('img').getAttribute('src');
+
+  // Explore's map and the profile's stay mounted, out of sight, while the theme changes.
   await openTab(page, 'Profile');
+  const miniMap = page.getByRole('group', { name: /^Map of your check-ins/ });
+  await expect(miniMap.locator('[data-pin=cluster] img')).toBeAttached();
   await page.getByRole('button', { name: 'Settings' }).click();
   await words(page.getByRole('radiogroup', { name: 'Theme' }), 'Dark').click();
   await page.goBack();
+  await miniMap.scrollIntoViewIfNeeded();
+  await expect.poll(() => mapBrightness(page)).toBeLessThan(80);
+
   await openTab(page, 'Explore');
   await expect.poll(() => mapBrightness(page)).toBeLessThan(80);
   await expect(marker).toBeVisible();
+  await expect(marker.locator('img')).not.toHaveAttribute('src', lightPicture);
 
   await page.getByRole('button', { name: 'Full map' }).click();
   await expect(page.getByTestId('Map View').getByRole('button', { name: /^Marker: Corner Café/ })).toBeVisible();
-  await expect.poll(() => mapBrightness(page)).toBeLessThan(80);
-
-  await page.goto(`${server.url}/app/profile`);
-  await page.locator('canvas.maplibregl-canvas').scrollIntoViewIfNeeded();
   await expect.poll(() => mapBrightness(page)).toBeLessThan(80);
 });

@@ -1,5 +1,5 @@
-import { useCallback } from 'react';
-import { ActivityIndicator, View, useWindowDimensions } from 'react-native';
+import { useCallback, useEffect } from 'react';
+import { AccessibilityInfo, ActivityIndicator, Platform, View, useWindowDimensions } from 'react-native';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { checkInDistance } from '../../utils/checkInObstacle';
 import Card from '../Card';
@@ -33,6 +33,10 @@ export default function CheckInApproach({ place, attempt, showsVerdict }) {
   const { colors } = useTheme();
   const { fix, distanceM } = attempt;
   const { icon, tone, title, message } = verdictOf(attempt);
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && showsVerdict) AccessibilityInfo.announceForAccessibility(title);
+  }, [title, showsVerdict]);
   const compose = useCallback((frame) => approachScene(place, fix, frame), [place, fix]);
   const height = Math.round(useWindowDimensions().height * MAP_SHARE) - WORDS_HEIGHT;
 

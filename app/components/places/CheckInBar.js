@@ -24,7 +24,7 @@ export default function CheckInBar({ place, nextCheckInAt }) {
     <ActionBar>
       {refused && (
         <Notice
-          message="Needed to check in and post"
+          message="Check-ins need your location."
           action={{ title: 'Turn on location', onPress: () => requestLocation() }}
           style={styles.notice}
         />

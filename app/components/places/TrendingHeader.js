@@ -2,7 +2,6 @@ import { metresBetween } from '@hereabouts/core/distance';
 import { CHECK_IN_RADIUS_M } from '@hereabouts/core/limits';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { BAR_GROWTH } from '../../constants/theme';
 import { useInFront } from '../../hooks/useInFront';
 import { useNearbyPlaces } from '../../hooks/useNearbyPlaces';
 import { useRoomLabel } from '../../hooks/useRoomLabel';
@@ -16,6 +15,8 @@ import Tappable from '../Tappable';
 import Text from '../Text';
 
 export const HEADER_HEIGHT = 72;
+// The title and the button share one line of a fixed height.
+const GROWTH = 1.15;
 
 /** Offers the places that the user is close enough to check in at, if there are any. */
 function CheckInShortcut({ onList }) {
@@ -33,7 +34,7 @@ function CheckInShortcut({ onList }) {
 }
 
 /** The sheet's handle. Pressing it raises or lowers the sheet, for those who cannot drag. */
-export default function TrendingHeader({ cell, raised, onToggle, onList }) {
+export default function TrendingHeader({ cell, raised, onGrab, onToggle, onList }) {
   const styles = useStyles();
   const area = useRoomLabel(cell);
   const offline = useNetwork((network) => network.offline);
@@ -45,23 +46,30 @@ export default function TrendingHeader({ cell, raised, onToggle, onList }) {
         label={`Trending now. ${status}`}
         aria-expanded={raised}
         pressedScale={1}
+        onPointerDown={onGrab}
         onPress={onToggle}
         style={styles.words}
       >
         <View style={styles.line}>
-          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.shrink}>
+          <Text variant="title" numberOfLines={1} allowFontScaling={false} style={styles.shrink}>
             Trending now
           </Text>
           <Icon name={raised ? 'chevron-down' : 'chevron-up'} size={16} tone="faint" />
         </View>
         <View style={styles.line}>
           {!offline && <View style={styles.liveDot} />}
-          <Text variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.shrink}>
+          <Text
+            variant="caption"
+            tone="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={GROWTH}
+            style={styles.shrink}
+          >
             {status}
           </Text>
         </View>
       </Tappable>
-      <MostGrowth value={BAR_GROWTH}>
+      <MostGrowth value={GROWTH}>
         <CheckInShortcut onList={onList} />
       </MostGrowth>
     </View>

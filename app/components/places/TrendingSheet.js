@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, useContext, useMemo, useRef } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useTabBarSpace } from '../../hooks/useTabBarSpace';
@@ -11,6 +11,7 @@ import TrendingList from './TrendingList';
 
 export const RESTING = 1;
 const RAISED = 2;
+const PRESS_SLACK = 8;
 
 /** The sheet's heights: its header alone, its first rows, and all but the map's top bar and controls. */
 export function useSheetHeights(screenHeight, topBar) {
@@ -42,10 +43,26 @@ export default function TrendingSheet({ map, screenHeight, heights, level, onLev
   const riding = useAnimatedStyle(() => ({ transform: [{ translateY: edge.get() - CONTROLS_HEIGHT }] }));
 
   const raised = level === RAISED;
-  const toggle = () => sheet.current.snapToIndex(raised ? RESTING : RAISED);
+
+  // In a browser, a drag of the handle ends in a click on it.
+  const grabbedAt = useRef(null);
+  const grab = () => void (grabbedAt.current = edge.get());
+  function toggle() {
+    const dragged = Math.abs(edge.get() - (grabbedAt.current ?? edge.get())) > PRESS_SLACK;
+    grabbedAt.current = null;
+    if (!dragged) sheet.current.snapToIndex(raised ? RESTING : RAISED);
+  }
+
+  // A new ranking, and a sheet with room for two rows, start from number one.
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollTo({ y: 0, animated: false });
+  }, [map.category, raised]);
 
   return (
-    <HandleContent value={<TrendingHeader cell={map.cell} raised={raised} onList={map.list} onToggle={toggle} />}>
+    <HandleContent
+      value={<TrendingHeader cell={map.cell} raised={raised} onList={map.list} onGrab={grab} onToggle={toggle} />}
+    >
       <Animated.View style={[styles.controls, riding]}>{controls}</Animated.View>
       <BottomSheet
         ref={sheet}
@@ -63,7 +80,7 @@ export default function TrendingSheet({ map, screenHeight, heights, level, onLev
         accessibilityLabel={null}
         onChange={(index) => onLevel(Math.max(0, index))}
       >
-        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: tabBar + space.lg }}>
+        <BottomSheetScrollView ref={list} contentContainerStyle={{ paddingBottom: tabBar + space.lg }}>
           <TrendingList map={map} />
         </BottomSheetScrollView>
       </BottomSheet>

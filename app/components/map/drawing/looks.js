@@ -1,6 +1,6 @@
 import { CATEGORY_LOOKS } from '../../../constants/categories';
 import { RING_LEVELS } from '../scene/rings';
-import { DOT_SIZE, HAZE_SIZE, LABEL_HEIGHT, ME_SIZE, ROOM_TAG } from '../scene/sizes';
+import { DOT_SIZE, HALO, HAZE_SIZE, LABEL_HEIGHT, ME_SIZE, ROOM_TAG, badgeBox } from '../scene/sizes';
 import { measureText } from './lettering';
 
 // For each kind of look: the picture's size in points, where it is anchored, and how it is drawn in a map palette.
@@ -9,7 +9,6 @@ const NAME = { size: 12, weight: 700, outline: 3.5 };
 const QUIET_NAME = { size: 11.5, weight: 500, outline: 3 };
 const BADGE = { size: 10.5, weight: 800 };
 const MOST_NAME_WIDTH = 140;
-const HALO = 10;
 const RING_PIXELS = 384;
 
 export const labelWidth = (text) => measureText(text, NAME, MOST_NAME_WIDTH) + NAME.outline;
@@ -22,11 +21,10 @@ function raisedDisc(brush, radius, fill, { rim, rimWidth, shadow }) {
   brush.circle(radius - rimWidth, fill);
 }
 
-function countBadge(brush, count, radius, palette) {
-  const width = Math.max(17, count.length * 6.4 + 9);
-  const at = { x: Math.min(radius * 0.78, radius + HALO - width / 2 - 2), y: -radius * 0.76 };
-  brush.pill({ ...at, width: width + 3, height: 20 }, { colour: palette.badgeText });
-  brush.pill({ ...at, width, height: 17 }, { colour: palette.badge });
+function countBadge(brush, count, size, palette) {
+  const { width, height, ...at } = badgeBox(count, size);
+  brush.pill({ ...at, width, height }, { colour: palette.badgeText });
+  brush.pill({ ...at, width: width - 3, height: height - 3 }, { colour: palette.badge });
   brush.text(count, BADGE, { ...at, colour: palette.badgeText });
 }
 
@@ -41,7 +39,7 @@ const place = ({ size, category, filled, count }, palette) =>
       raisedDisc(brush, radius, { colour: palette.calm }, { ...palette, rim: palette.busy[0], rimWidth: 1.5 });
     }
     brush.icon(icon, size * 0.48, filled ? palette.onBusy : palette.onCalm);
-    if (count) countBadge(brush, count, radius, palette);
+    if (count) countBadge(brush, count, size, palette);
   });
 
 const quiet = ({ size, category }, palette) =>

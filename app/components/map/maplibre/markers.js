@@ -25,7 +25,9 @@ export function createPin(map, first, { onPress, isAnimated }) {
     onPress(first.key);
   });
   const marker = new Marker({ element: holder }).setLngLat([first.lon, first.lat]).addTo(map);
-  if (!first.name) holder.setAttribute('aria-hidden', 'true');
+  // A keyboard reaches the same places through the map's list, without a stop at each of a hundred markers.
+  if (first.name) holder.tabIndex = -1;
+  else holder.setAttribute('aria-hidden', 'true');
   if (isAnimated()) image.animate({ opacity: [0, 1] }, 180);
 
   let shown;

@@ -1,11 +1,9 @@
-import { MAP_MARKER_COUNT } from '@hereabouts/core/limits';
 import { hottestFirst } from '@hereabouts/core/trend';
 import { ZOOM, isFullZoom, isInFrame, pointsBetween, toScreen } from './camera';
 import { groupOf, groupSpots } from './groups';
-import { dotPin, groupPin, hazePin, labelPin, mePin, roomPin } from './pins';
+import { createLayout } from './layout';
 import { ringsInView } from './rings';
-import { DOT_SIZE, LABEL_HEIGHT, ME_SIZE, ROOM_TAG } from './sizes';
-import { around, clash, createSpace, disc } from './space';
+import { ME_SIZE } from './sizes';
 
 /** How far beyond the frame the scene reaches, so that a short pan reveals no bare map. */
 export const MARGIN = 90;
@@ -13,11 +11,7 @@ export const MARGIN = 90;
 const DOTS_FROM_ZOOM = 13.5;
 const ALL_NAMES_FROM_ZOOM = ZOOM.street + 0.6;
 const CLOSE_FROM_ZOOM = ZOOM.street - 0.6;
-// Quiet dots are a hint of what is there, and keep well apart so as not to compete.
-const DOT_ROOM = 30;
 const AREA_PER_LEADER = 24_000;
-const LABEL_GAP = 3;
-const COMPASS = [0, 180, 90, 270, 45, 225, 135, 315];
 const THUMB_REACH = 22;
 
 /** The places in reach as spots, those inside the frame before those in its margin, each hottest first. */
@@ -32,73 +26,10 @@ function spotsInView({ places, camera, frame, chosenId }) {
     .map((spot, rank) => ({ ...spot, rank }));
 }
 
-function labelShapes({ x, y, width: size }, width) {
-  const gap = size / 2 + LABEL_GAP;
-  const box = { gap, width, height: LABEL_HEIGHT };
-  return [
-    { ...box, side: 'below', x, y: y + gap + LABEL_HEIGHT / 2 },
-    { ...box, side: 'right', x: x + gap + width / 2, y },
-    { ...box, side: 'left', x: x - gap - width / 2, y },
-    { ...box, side: 'above', x, y: y - gap - LABEL_HEIGHT / 2 },
-  ];
-}
-
-/** Each method adds one pin if there is room for it, so the order of the calls is the order of importance. */
-function createLayout({ camera, frame, labelWidth, covered = [] }) {
-  const space = createSpace();
-  const pins = [];
-  let markers = 0;
-  const isWhole = (shape) =>
-    isInFrame(shape, { width: frame.width - shape.width, height: frame.height - shape.height }) &&
-    !covered.some((cover) => clash(shape, cover));
-  const add = (pin) => {
-    pins.push(pin);
-    return pin;
-  };
-
-  function claimMarker(shapes, mayOverlap) {
-    if (markers >= MAP_MARKER_COUNT) return undefined;
-    const shape = space.claim(shapes) ?? (mayOverlap ? space.take(shapes[0]) : undefined);
-    if (shape) markers += 1;
-    return shape;
-  }
-
-  return {
-    pins,
-    group(group) {
-      // A cluster stands for an area, so it may step aside. A place stays where it is.
-      const aside = group.spots.length > 1 ? around(group, group.size / 2, COMPASS) : [];
-      const shapes = [group, ...aside].map((point) => disc(point, group.size));
-      // At full zoom nobody can look closer, so nothing may be left out.
-      const shape = claimMarker(shapes, isFullZoom(camera));
-      return shape && add(groupPin(group, shape, camera));
-    },
-    dot(spot) {
-      const shape = claimMarker([disc(spot, spot.place.trendScore > 0 ? DOT_SIZE : DOT_ROOM)]);
-      if (shape) add(dotPin(spot.place, shape));
-    },
-    label(pin) {
-      const text = pin.places.length > 1 ? `Near ${pin.places[0].name}` : pin.places[0].name;
-      const shape = space.claim(labelShapes(pin.shape, labelWidth(text)).filter(isWhole));
-      if (shape) add(labelPin(pin, text, shape));
-    },
-    roomTag(ring) {
-      if (ring.radius < ROOM_TAG.width / 2) return;
-      const shapes = around(ring, ring.radius * 0.94, COMPASS).map((point) => ({ ...point, ...ROOM_TAG }));
-      const shape = space.claim(shapes.filter(isWhole));
-      if (shape) add(roomPin(ring, shape, camera));
-    },
-    me(position, vague) {
-      if (vague) add(hazePin(position, camera));
-      else space.take(add(mePin(position, pins, camera)).shape);
-    },
-  };
-}
-
 /**
  * Decides all that a map shows, for both platforms: `{pins, rings}`.
  * `labelWidth(text)` measures a name, `me` is the user's own position, which may be `vague`, and the place `chosenId` is
- * always drawn. Labels keep out of the shapes in `covered`, where buttons float.
+ * always drawn. Labels and markers keep out of the shapes in `covered`, where buttons float.
  */
 export function buildScene(input) {
   const { camera, frame, me, vague } = input;

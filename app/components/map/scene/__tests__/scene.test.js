@@ -136,6 +136,19 @@ describe('markers', () => {
     expect(idsIn(ofKind(sceneOf({ places: pair(80) }), 'place'))).toEqual(['A']);
   });
 
+  test("a name keeps clear of a neighbour's score", () => {
+    const camera = { ...ALIADOS, zoom: ZOOM.area };
+    const below = aPlace('Below', { ...fromScreen(camera, { x: 0, y: 65 }), trendScore: 20 });
+    const labels = ofKind(sceneOf({ places: [aPlace('Above', { trendScore: 64 }), below] }), 'label');
+    expect(labels.find(({ look }) => look.text === 'Above').look.side).toBe('right');
+  });
+
+  test('a marker that a button would hide shrinks to a dot, unless it was chosen', () => {
+    const input = { places: [aPlace('A', { trendScore: 40 })], covered: [{ x: 0, y: 0, width: 44, height: 44 }] };
+    expect(markersOf(sceneOf(input)).map(({ look }) => look.kind)).toEqual(['dot']);
+    expect(idsIn(ofKind(sceneOf({ ...input, chosenId: 'A' }), 'place'))).toEqual(['A']);
+  });
+
   test('a rough position is a haze under the markers, not a dot', () => {
     const { pins } = sceneOf({ places: [aPlace('A', { trendScore: 9 })], me: ALIADOS, vague: true });
     expect([...pins].sort((a, b) => a.layer - b.layer).map(({ look }) => look.kind)).toEqual([
