@@ -19,7 +19,7 @@ export default function MessagePhoto({ rowKey, message: { photo, imageUrl }, ent
   const percent = Math.round((entry?.progress ?? 0) * 100);
 
   return (
-    <View style={[styles.frame, { aspectRatio: photoShape({ photo, url: imageUrl }) }]}>
+    <View style={[styles.frame, styles.rounded, { aspectRatio: photoShape({ photo, url: imageUrl }) }]}>
       <Icon name="image-outline" size={32} tone="faint" />
       {isBroken && !entry && (
         <Text variant="caption" tone="faint" centred>
@@ -35,7 +35,7 @@ export default function MessagePhoto({ rowKey, message: { photo, imageUrl }, ent
         accessibilityLabel=""
         onLoad={() => setBrokenSource(null)}
         onError={() => setBrokenSource(source)}
-        style={[StyleSheet.absoluteFill, { opacity: 0.3 + 0.7 * strength }]}
+        style={[StyleSheet.absoluteFill, styles.rounded, { opacity: 0.3 + 0.7 * strength }]}
       />
       {entry && !entry.failure && (
         <View role="progressbar" aria-label="Sending photo" aria-valuenow={percent} style={styles.progress}>
@@ -56,6 +56,8 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     justifyContent: 'center',
     backgroundColor: colors.page,
   },
+  // Chromium does not always clip a picture to the corners of the views around it.
+  rounded: { borderRadius: radius.md },
   progress: {
     position: 'absolute',
     left: space.sm,
