@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cellAt } from '@hereabouts/core/cells';
+import { searchNames } from '@hereabouts/core/search';
 import { readConfig } from '../src/config.js';
-import { searchNames } from '../src/places/search-names.js';
 import { startServer } from '../src/server.js';
 import { createClient } from './client.js';
 import { createStorage } from './storage.js';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { CATEGORIES } from '@hereabouts/core/categories';
 import { cellAt } from '@hereabouts/core/cells';
-import { searchNames } from '../places/search-names.js';
+import { searchNames } from '@hereabouts/core/search';
 import { createMentions } from './mentions.js';
 import { pointFor } from './shapes.js';
 import { categoryOf, isClosed, isNeighbourhood, isSensitive, otherNames, tidyName } from './tags.js';

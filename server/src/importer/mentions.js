@@ -1,5 +1,5 @@
 import { cellAt, neighbours } from '@hereabouts/core/cells';
-import { fold } from '../places/search-names.js';
+import { fold } from '@hereabouts/core/search';
 
 const asWords = (name) => ` ${fold(name)} `;
 

@@ -1,40 +1,27 @@
 import { cellCentre } from '@hereabouts/core/cells';
 import { SEARCH_COUNT, SEARCH_RADIUS_M } from '@hereabouts/core/limits';
+import { fold, searchRule } from '@hereabouts/core/search';
 import { sql } from 'kysely';
 import { inCircle, remoteness } from './geography.js';
 import { listedPlaces, readList } from './listed.js';
-import { fold, unspaced } from './search-names.js';
 
 const literally = (text) => text.replace(/[\\%_]/g, '\\$&');
 
-/** The names hold these texts, in this order. LIKE is a quarter quicker than strpos on names this short. */
-const holds = (...texts) => sql`search_names like ${`%${texts.map(literally).join('%')}%`}`;
+const IN_SQL = {
+  // LIKE is a quarter quicker than strpos on names this short.
+  holds: (...texts) => sql`search_names like ${`%${texts.map(literally).join('%')}%`}`,
+  all: (conditions) => sql`(${sql.join(conditions, sql` and `)})`,
+  any: (conditions) => sql`(${sql.join(conditions, sql` or `)})`,
+};
 
-// What is found only among the unspaced names runs across two words, as "art" does in "Bar Tolo".
-const holdsAsWritten = (text) => holds(text, '\n');
-
-const beginsWord = (text) => sql`(${holds(`\n${text}`)} or ${holds(` ${text}`)})`;
-
-/**
- * Places within 5 km whose names hold every word of the text, or begin with it however it is spaced.
- * Better matches come first, and among equals the nearer place.
- */
+/** Places within 5 km whose names match the text. Better matches come first, and among equals the nearer place. */
 export async function searchNearby(db, cell, typed) {
   const text = fold(typed);
   if (!text) return { reply: JSON.stringify({ places: [] }) };
   const centre = cellCentre(cell);
-  const words = [...new Set(text.split(' '))];
-  const everyWord = (condition) => sql.join(words.map(condition), sql` and `);
-  const quality = sql`case
-    when ${holds(`\t${unspaced(text)}\t`)} then 0
-    when ${holds(`\n${text}`)} then 1
-    when ${everyWord(beginsWord)} then 2
-    when ${holdsAsWritten(text)} then 3
-    else 4 end`;
-  const matches = listedPlaces(db)
-    // Either kind of match holds the first word, and this one test turns away nearly every place.
-    .where(holds(words[0]))
-    .where(sql`(${everyWord(holdsAsWritten)} or ${holds(`\t${unspaced(text)}`)})`)
-    .where(inCircle(centre, SEARCH_RADIUS_M));
-  return readList(db, matches.orderBy(quality).orderBy(remoteness(centre)).orderBy('id').limit(SEARCH_COUNT));
+  const { matches, grades } = searchRule(text, IN_SQL);
+  const cases = grades.map((grade, rank) => sql`when ${grade} then ${sql.lit(rank)}`);
+  const quality = sql`case ${sql.join(cases, sql` `)} else ${sql.lit(grades.length)} end`;
+  const found = listedPlaces(db).where(matches).where(inCircle(centre, SEARCH_RADIUS_M));
+  return readList(db, found.orderBy(quality).orderBy(remoteness(centre)).orderBy('id').limit(SEARCH_COUNT));
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { searchNames } from '@hereabouts/core/search';
 import fc from 'fast-check';
-import { searchNames } from '../../places/search-names.js';
 import { readExtract } from '../extract.js';
 import { createNodeIndex } from '../node-index.js';
 import { isInside, pointFor } from '../shapes.js';

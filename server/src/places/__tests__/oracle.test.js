@@ -3,12 +3,12 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { cellAt, cellBounds, cellCentre } from '@hereabouts/core/cells';
 import { metresBetween } from '@hereabouts/core/distance';
+import { searchNames } from '@hereabouts/core/search';
 import { HOUR, MINUTE } from '@hereabouts/core/time';
 import fc from 'fast-check';
 import { travel } from '../../../testing/geography.js';
 import { startTestServer } from '../../../testing/server.js';
 import { isNearby } from '../nearby.js';
-import { searchNames } from '../search-names.js';
 
 const ANCHORS = [
   { lat: 41.15, lon: -8.61 },

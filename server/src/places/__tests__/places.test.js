@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { cellAt, cellCentre } from '@hereabouts/core/cells';
+import { searchNames } from '@hereabouts/core/search';
 import { DAY, HOUR, MINUTE } from '@hereabouts/core/time';
 import { sql } from 'kysely';
 import { travel } from '../../../testing/geography.js';
 import { startTestServer } from '../../../testing/server.js';
-import { searchNames } from '../search-names.js';
 
 let server;
 let reader;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { fold, searchNames } from '../search-names.js';
+import { fold, searchNames } from '../search.js';
 
 const SEEDED = { seed: 7, numRuns: 500 };
 const anyText = fc.string({ unit: 'grapheme', maxLength: 12 });

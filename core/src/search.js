@@ -23,7 +23,7 @@ export const fold = (text) =>
     .replace(WORD_BREAKS, ' ')
     .trim();
 
-export const unspaced = (text) => text.replaceAll(' ', '');
+const unspaced = (text) => text.replaceAll(' ', '');
 
 /**
  * The value of `places.search_names` for a place's names: each one folded, between line breaks, and then each one again
@@ -32,4 +32,21 @@ export const unspaced = (text) => text.replaceAll(' ', '');
 export function searchNames(names) {
   const folded = [...new Set(names.map(fold))].filter(Boolean);
   return `\n${folded.join('\n')}\n\t${folded.map(unspaced).join('\t')}\t`;
+}
+
+/**
+ * A place `matches` if its names hold every word of the folded text, or begin with it however it is spaced. The earlier
+ * the first of `grades` that it meets, the better the match. The rule is built from the caller's own `all`, `any` and
+ * `holds` (that the `searchNames` hold these texts, in this order), so that SQL and JavaScript share it.
+ */
+export function searchRule(text, { holds, all, any }) {
+  const words = [...new Set(text.split(' '))];
+  // What is found only among the unspaced names runs across two words, as "art" does in "Bar Tolo".
+  const holdsAsWritten = (part) => holds(part, '\n');
+  const beginsWord = (word) => any([holds(`\n${word}`), holds(` ${word}`)]);
+  return {
+    // Either kind of match holds the first word, and that one test turns away nearly every place.
+    matches: all([holds(words[0]), any([all(words.map(holdsAsWritten)), holds(`\t${unspaced(text)}`)])]),
+    grades: [holds(`\t${unspaced(text)}\t`), holds(`\n${text}`), all(words.map(beginsWord)), holdsAsWritten(text)],
+  };
 }
