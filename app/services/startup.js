@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { useSession } from '../stores/session';
 import { useSettings } from '../stores/settings';
 import { useSite } from '../stores/site';
@@ -6,22 +8,30 @@ import { serverUrl, unlessApiError } from './api';
 import { restoreClock } from './serverClock';
 import { finishSignIn } from './signIn';
 import { signInBrowser } from './signInBrowser';
+import { shrug } from './storage';
 import { endSession, loadTokens } from './tokens';
+
+const HAS_RUN = 'hasRun';
+
+// Deleting the app empties AsyncStorage, but iOS keeps the Keychain, and with it the last user's tokens.
+const isFreshInstall = async () => Platform.OS === 'ios' && (await AsyncStorage.getItem(HAS_RUN)) === null;
 
 async function start() {
   // Stops here, with the reason, if the server's address is not a safe one.
   serverUrl('');
-  const [tokens, signInReturn] = await Promise.all([
+  const [tokens, fresh, signInReturn] = await Promise.all([
     loadTokens(),
+    isFreshInstall(),
     signInBrowser.launchReturn(),
     useSettings.persist.rehydrate(),
     useSite.persist.rehydrate(),
     restoreClock(),
   ]);
   refreshSite().catch(unlessApiError);
-  if (tokens) return enterAccount();
+  if (tokens && !fresh) return enterAccount();
   // This also clears whatever an interrupted sign-out left behind.
   await endSession();
+  if (fresh) await AsyncStorage.setItem(HAS_RUN, 'true').catch(shrug);
   return finishSignIn(signInReturn);
 }
 

@@ -1,13 +1,16 @@
 import { createHash } from 'node:crypto';
 import { exchangeToken, getMe } from '@hereabouts/core/wire/accounts';
 import { getSite } from '@hereabouts/core/wire/site';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 import { useSession } from '../../stores/session';
 import { useSite } from '../../stores/site';
 import { fakeServer, refusal } from '../../testing/fakeServer';
 import { aUser, signedIn, tokenReply } from '../../testing/people';
+import { secrets } from '../secrets';
 import { finishSignIn, signIn } from '../signIn';
 import { startApp } from '../startup';
 
@@ -100,4 +103,13 @@ test('a member gets in without a network', async () => {
   fakeServer.reset();
   await startApp();
   expect(session()).toMatchObject({ stage: 'member', user: { handle: 'stay_in' } });
+});
+
+test('a reinstall starts signed out, although iOS has kept the Keychain', async () => {
+  await signedIn();
+  await AsyncStorage.clear();
+  if (Platform.OS === 'android') await secrets.remove('tokens');
+  await startApp();
+  expect(session().stage).toBe('guest');
+  expect(await secrets.get('tokens')).toBeNull();
 });
