@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useSendObstacle } from '../../hooks/useChat';
+import { useSpokenArrivals } from '../../hooks/useSpokenArrivals';
 import { serverUrl } from '../../services/api';
 import { findMessage } from '../../services/chat/timeline';
 import { takeBack } from '../../services/composing';
@@ -24,6 +25,8 @@ export default function Conversation({ room, lastReadId }) {
   const [viewedId, setViewedId] = useState(null);
   // Looked up afresh, so that a photo on the whole screen goes when its message does.
   const viewed = useStore(room.history.store, ({ messages }) => viewedId && findMessage(messages, viewedId));
+
+  useSpokenArrivals(room);
 
   const shared = useMemo(() => {
     const focusInput = () => setTimeout(() => input.current?.focus(), SHEET_GONE);

@@ -4,6 +4,7 @@ import { markRead } from '@hereabouts/core/wire/chat';
 import { getNearby, getPlace, getTrending } from '@hereabouts/core/wire/places';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { AccessibilityInfo } from 'react-native';
 import { standAt } from '../../services/position';
 import { applyTrends, nextStamp } from '../../stores/places';
 import { usePosition } from '../../stores/position';
@@ -213,4 +214,25 @@ test('an unreachable room offers Retry, and a bad link says so', async () => {
 
   await show({ cell: '../me' });
   expect(screen.getByText('There is no such area')).toBeOnTheScreen();
+});
+
+test('a screen reader hears what others say while the room is open, and only a count when it is busy', async () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  const heard = () => announce.mock.calls.map(([words]) => words);
+  const server = await signedInToChat();
+  server.say('before');
+  await show();
+  await send('mine');
+  await pass(10 * SECOND);
+  expect(heard()).toEqual([]);
+
+  const { handle } = await act(async () => server.say('one'));
+  await pass(SECOND);
+  expect(heard()).toEqual([`${handle}: one`]);
+  for (const text of ['two', 'three', 'four']) {
+    act(() => void server.say(text));
+    await pass(SECOND);
+  }
+  await pass(10 * SECOND);
+  expect(heard()).toEqual([`${handle}: one`, '3 new messages']);
 });
