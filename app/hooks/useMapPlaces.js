@@ -9,7 +9,9 @@ import { useMemo } from 'react';
 import { cornerCells } from '../components/map/scene/camera';
 import { MARGIN } from '../components/map/scene/scene';
 import { activeRoomsQuery, placesQuery } from '../services/places';
+import { lookUpCity } from '../services/position';
 import { usePlaces } from '../stores/places';
+import { usePosition } from '../stores/position';
 import { useInFront } from './useInFront';
 import { useLiveTrends } from './useLiveTrends';
 
@@ -58,13 +60,16 @@ export function useMapPlaces({ camera, frame, category, chosenId }) {
   const heard = useInFront(usePlaces, (state) => state.rooms);
   const rooms = useMemo(() => [...heard.values()].map(({ room }) => room), [heard]);
 
+  // With no position, nothing can be asked for until the city is known.
+  const cityError = usePosition((state) => state.cityError);
+
   return {
     cell,
     places,
     trending,
     rooms,
     loading: top.isPending || top.isPlaceholderData,
-    error: top.error ?? area.error ?? rings.error,
-    retry: () => [top, area, rings].forEach((query) => query.refetch()),
+    error: cell ? (top.error ?? area.error ?? rings.error) : cityError,
+    retry: () => (cell ? [top, area, rings].forEach((query) => query.refetch()) : lookUpCity()),
   };
 }

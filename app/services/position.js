@@ -8,6 +8,7 @@ import { sensor } from './location/sensor';
 import { accountStorage } from './storage';
 import { adviseSettings } from './systemSettings';
 
+export { lookUpCity } from './location/city';
 export { freshFix } from './location/fixes';
 export { ensureCellReported } from './location/reporting';
 

@@ -17,6 +17,8 @@ export const usePosition = create(() => ({
   // For want of a position: the cell from the last run, and `{name, cell}` from the IP lookup.
   lastCell: null,
   city: null,
+  // The ApiError of the last IP lookup, if it failed.
+  cityError: null,
   pretend: null,
 }));
 

@@ -19,9 +19,10 @@ export default function Notice({ message, action, style }) {
   );
 }
 
+const whyStale = (error) => (error.code === 'offline' ? 'These scores may be out of date.' : error.message);
+
 /** Says that a refresh failed, beside the older data that is still shown. */
-export function RetryNotice({ error, onRetry, style }) {
-  const message = error.code === 'offline' ? 'These scores may be out of date.' : error.message;
+export function RetryNotice({ error, message = whyStale(error), onRetry, style }) {
   const action = { kind: 'secondary', icon: 'refresh', title: 'Retry', onPress: () => onRetry() };
   return <Notice {...{ message, action, style }} />;
 }

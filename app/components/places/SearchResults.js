@@ -2,17 +2,19 @@ import { SEARCH_RADIUS_M } from '@hereabouts/core/limits';
 import { searchPlaces } from '@hereabouts/core/wire/places';
 import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { useInFront } from '../../hooks/useInFront';
 import { makeStyles } from '../../hooks/useTheme';
 import { placesQuery } from '../../services/places';
 import { usePlaces } from '../../stores/places';
+import { searchAmong } from '../../utils/searchAmong';
 import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
 import LoadingState from '../LoadingState';
 import MapCredit from '../map/MapCredit';
+import { RetryNotice } from './Notice';
 import PlaceCard from './PlaceCard';
 
 const TYPING_PAUSE_MS = 220;
@@ -26,7 +28,7 @@ function useAfterPause(value) {
   return settled;
 }
 
-/** The places around a cell whose names hold `text`, searched for as it is typed. */
+/** The places around a cell whose names hold `text`, searched for as it is typed, or failing that among the saved. */
 export default function SearchResults({ text, cell, onChoose, style }) {
   const styles = useStyles();
   const paddingBottom = useBottomSpace();
@@ -37,7 +39,12 @@ export default function SearchResults({ text, cell, onChoose, style }) {
     enabled: Boolean(q && cell),
     placeholderData: keepPreviousData,
   });
-  const places = data?.ids.flatMap((id) => known.get(id)?.place ?? []) ?? [];
+  const failed = Boolean(error) && !data;
+  const places = useMemo(() => {
+    if (!failed) return data?.ids.flatMap((id) => known.get(id)?.place ?? []) ?? [];
+    const saved = [...known.values()].map(({ place }) => place);
+    return searchAmong(saved, q, cell);
+  }, [failed, data, known, q, cell]);
 
   function whyEmpty() {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
@@ -54,6 +61,10 @@ export default function SearchResults({ text, cell, onChoose, style }) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          failed &&
+          places.length > 0 && <RetryNotice message="Showing saved places only" onRetry={refetch} style={styles.row} />
+        }
         ListEmptyComponent={whyEmpty()}
         ListFooterComponent={places.length > 0 && <MapCredit style={styles.row} />}
         renderItem={({ item }) => <PlaceCard place={item} onPress={onChoose} style={styles.row} />}

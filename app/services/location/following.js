@@ -1,8 +1,8 @@
 import { SECOND } from '@hereabouts/core/time';
-import { getCity } from '@hereabouts/core/wire/location';
+import { useNetwork } from '../../stores/network';
 import { usePosition, viewCell } from '../../stores/position';
-import { call, unlessApiError } from '../api';
-import { accountStorage } from '../storage';
+import { unlessApiError } from '../api';
+import { lookUpCity } from './city';
 import { accept, currentBelief, freshFix, noteFailure, readPermission, showLastKnown } from './fixes';
 import { ensureCellReported } from './reporting';
 import { sensor } from './sensor';
@@ -11,7 +11,7 @@ const CHECK_EVERY = 20 * SECOND;
 const SECOND_OPINION_AFTER = SECOND;
 const CITY_AFTER = 2 * SECOND;
 
-const { getState, setState } = usePosition;
+const { getState } = usePosition;
 
 // Nobody awaits this work: its failures show through the stores, and the next check tries again.
 const keepReported = () => ensureCellReported().catch(unlessApiError);
@@ -34,12 +34,8 @@ export function follow() {
     else if (getState().cell !== before) keepReported();
   }
 
-  async function lookUpCity() {
-    if (stopped || cityKnown || getState().cell) return;
-    const city = await call(getCity);
-    cityKnown = true;
-    setState({ city });
-    accountStorage.setItem('city', city);
+  async function findCity() {
+    if (!stopped && !cityKnown && !getState().cell) cityKnown = await lookUpCity();
   }
 
   async function check() {
@@ -52,19 +48,21 @@ export function follow() {
       }
       await keepReported();
     }
-    await lookUpCity().catch(unlessApiError);
+    await findCity();
   }
 
   check();
   const checks = setInterval(check, CHECK_EVERY);
   // A slow first fix must not leave the map with nowhere to show.
-  const impatience = setTimeout(() => viewCell(getState()) ?? lookUpCity().catch(unlessApiError), CITY_AFTER);
+  const impatience = setTimeout(() => viewCell(getState()) ?? findCity(), CITY_AFTER);
+  const unsubscribe = useNetwork.subscribe(({ offline }) => !offline && getState().cityError && findCity());
 
   return () => {
     stopped = true;
     clearInterval(checks);
     clearTimeout(impatience);
     clearTimeout(secondOpinion);
+    unsubscribe();
     unwatch?.();
   };
 }

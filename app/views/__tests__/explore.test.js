@@ -1,5 +1,7 @@
+import { getCity } from '@hereabouts/core/wire/location';
 import { getPlacesInView, getTrending, searchPlaces } from '@hereabouts/core/wire/places';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { trackPosition } from '../../services/position';
 import { rememberPlaces } from '../../stores/places';
 import { usePosition } from '../../stores/position';
 import { nativeCamera } from '../../testing/fakeNativeMap';
@@ -15,6 +17,8 @@ jest.mock('@gorhom/bottom-sheet', () => {
   const Sheet = ({ handleComponent: Handle, children }) => [<Handle key="handle" />, children];
   return { __esModule: true, default: Sheet, BottomSheetScrollView: require('react-native').ScrollView };
 });
+
+jest.mock('../../services/location/sensor', () => ({ sensor: { permission: async () => ({ permission: 'denied' }) } }));
 
 const PATIENCE = { timeout: 30_000 };
 const cafe = aPlace('Cafe', { ...metresFrom(ALIADOS, 240), trendScore: 4, avgRating: 4.5, reviewCount: 2 });
@@ -85,6 +89,21 @@ test('without location it shows the city, and offers to turn location on', async
   expect(screen.queryByRole('button', { name: 'Check in nearby' })).toBeNull();
 });
 
+test('a first start with neither location nor network says so, and Retry finds the city', async () => {
+  await signedIn();
+  const stop = trackPosition();
+  try {
+    await renderMapScreen(ExploreScreen, 'Explore');
+    await screen.findByText('No connection');
+    servePlaces([cafe]);
+    fakeServer.on(getCity, { name: 'Porto', cell: cafe.cell });
+    await press('Retry');
+    await waitFor(() => expect(ranking()).toEqual(['Cafe']));
+  } finally {
+    stop();
+  }
+});
+
 test('with no places at all, it offers the area chat', async () => {
   const { currentRoute } = await explore([]);
   await press('Area chat');
@@ -126,4 +145,15 @@ test('Map View searches after a pause in typing, and flies to the choice', async
   fireEvent(screen.getByDisplayValue('Cafe'), 'focus');
   await press('Back to the map');
   expect(screen.queryByTestId('search results')).toBeNull();
+});
+
+test('offline, Map View searches the saved places within 5 km, best match first, and says so', async () => {
+  await signedIn({ at: ALIADOS });
+  const far = aPlace('Cafe Far', metresFrom(ALIADOS, 6000));
+  rememberPlaces([aPlace('Old Café'), far, club, cafe], 0);
+  await renderMapScreen(MapViewScreen, 'Map View');
+  fireEvent.changeText(screen.getByLabelText('Search places'), 'CAFÉ');
+  await screen.findByText('Showing saved places only', {}, PATIENCE);
+  const rows = within(screen.getByTestId('search results')).getAllByRole('button', { name: /Food/ });
+  expect(rows.map(({ props }) => props.accessibilityLabel.split(', ')[0])).toEqual(['Cafe', 'Old Café']);
 });
