@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './components/frame/AppFrame';
 import CrashBoundary from './components/frame/CrashBoundary';
+import ReanimatedMotion from './components/frame/ReanimatedMotion';
 import Starting from './components/frame/Starting';
 import { followMotionSetting } from './hooks/useReducedMotion';
 import { FixedTheme } from './hooks/useTheme';
@@ -26,6 +27,7 @@ export default function App() {
 
   return (
     <GestureHandlerRootView>
+      <ReanimatedMotion />
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <FixedTheme value={stage === 'guest' ? 'dark' : null}>
