@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useBottomSpace } from '../hooks/useBottomSpace';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useTheme } from '../hooks/useTheme';
 import { toast } from '../stores/dialogs';
 import EmptyState from './EmptyState';
@@ -22,11 +23,11 @@ function Gap() {
 export default function PagedList({ query, items, empty, onSky, ref, ...list }) {
   const { space } = useTheme();
   const paddingBottom = useBottomSpace() + space.lg;
+  const still = useReducedMotion();
   const [pulled, setPulled] = useState(false);
 
   const flashList = useRef(null);
   useImperativeHandle(ref, () => flashList.current);
-  useScrollToTop(flashList);
 
   async function refresh() {
     setPulled(true);
@@ -35,6 +36,17 @@ export default function PagedList({ query, items, empty, onSky, ref, ...list }) 
     // An empty list shows its own failure. A full one would seem to have been refreshed.
     if (error && items.length > 0) toast(error.message);
   }
+
+  // A second press on the tab refreshes too, since a browser has no pull.
+  const onTabPress = useRef(null);
+  useImperativeHandle(onTabPress, () => ({
+    scrollToTop() {
+      flashList.current.scrollToOffset({ offset: 0, animated: !still });
+      refresh();
+    },
+  }));
+  useScrollToTop(onTabPress);
+
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
   };

@@ -14,7 +14,9 @@ const OUTCOME_UNKNOWN = ['timed_out', 'moved', 'bad_reply'];
 function standing({ failure, progress, payload }, offline) {
   if (failure) return { title: 'Not posted', note: failure.message, icon: 'alert-circle', tone: 'danger' };
   if (offline || payload.stalled) {
-    const note = 'It goes out by itself if the connection is back within 5 minutes.';
+    const note = offline
+      ? 'It goes out by itself if the connection is back within 5 minutes.'
+      : 'It cannot go just now, and will be tried again for 5 minutes.';
     return { title: 'Waiting to post', note, icon: 'cloud-offline', tone: 'secondary' };
   }
   const uploading = progress !== null && !payload.mediaUrl;

@@ -24,6 +24,8 @@ export function createQueue({ saved, clock, where, newId, deliver, onFailed, ran
   const pause = createTimer(clock);
   let attempt = null;
   let failures = 0;
+  // What held up the last try, unless it was the connection.
+  let holdUp = null;
   let state = 'loading';
 
   const entries = () => store.getState().entries;
@@ -54,7 +56,8 @@ export function createQueue({ saved, clock, where, newId, deliver, onFailed, ran
     const cell = where.cell();
     if (cell && entry.cell && cell !== entry.cell) return MOVED;
     // A clock that was set back must not keep an entry alive.
-    return Math.abs(clock.now() - entry.queuedAt) >= SEND_QUEUE_FOR ? TIMED_OUT : null;
+    if (Math.abs(clock.now() - entry.queuedAt) < SEND_QUEUE_FOR) return null;
+    return { ...TIMED_OUT, ...holdUp };
   }
 
   function dropStale() {
@@ -92,11 +95,13 @@ export function createQueue({ saved, clock, where, newId, deliver, onFailed, ran
       await deliverFromHere(id, signal, false);
       if (signal.aborted) return;
       failures = 0;
+      holdUp = null;
       attempt = null;
       remove(id);
     } catch (error) {
       if (signal.aborted) return;
       attempt = null;
+      holdUp = mayPass(error) && error.code !== 'offline' ? { message: error.message } : null;
       if (mayPass(error)) pause.start(retryDelay(failures++, random), sendNext);
       else fail(id, error);
     }

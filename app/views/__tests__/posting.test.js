@@ -1,9 +1,13 @@
 import { cellAt } from '@hereabouts/core/cells';
 import { DAY, HOUR, MINUTE } from '@hereabouts/core/time';
+import { uploadMedia } from '@hereabouts/core/wire/media';
 import { getNearby, getPlace } from '@hereabouts/core/wire/places';
 import { createPost, deletePost, getFeed, likePost, pinPost, unlikePost } from '@hereabouts/core/wire/posts';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import TabBar from '../../navigation/TabBar';
 import { standAt } from '../../services/position';
 import { keepFeed } from '../../services/posts/lists';
 import { postOutbox, publishDraft } from '../../services/posts/publishing';
@@ -68,6 +72,21 @@ describe('Feed', () => {
     await act(async () => fireEvent(post, 'refresh'));
     expect(await screen.findByText('Something broke.')).toBeOnTheScreen();
     expect(post).toBeOnTheScreen();
+  });
+
+  test('pressing its tab again refreshes it', async () => {
+    const { Navigator, Screen } = createBottomTabNavigator();
+    await signedIn({ at: ALIADOS });
+    fakeServer.on(getFeed, pageOf([aPost('Old')]));
+    await renderScreen(() => (
+      <Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Screen name="Feed" component={FeedScreen} options={{ icon: 'images' }} />
+      </Navigator>
+    ));
+    await screen.findByText('Old');
+    fakeServer.on(getFeed, pageOf([aPost('New')]));
+    await press('Feed', 'tab');
+    expect(await screen.findByText('New')).toBeOnTheScreen();
   });
 
   test('it follows the user to another cell', async () => {
@@ -176,6 +195,36 @@ describe('Feed', () => {
     await screen.findByRole('button', { name: /^Options/ });
     expect(id).toEqual(expect.any(String));
     expect(sent().map(({ clientId }) => clientId)).toEqual([id]);
+  });
+
+  test('a server that cannot save is not called a lost connection, and costs neither the post nor the session', async () => {
+    const busy = 'Nothing can be saved for a moment. Try again shortly.';
+    await publishOffline('Patient');
+    fakeServer.on(createPost, refusal(503, 'unavailable', busy));
+    await press('Retry');
+    await screen.findByText('It cannot go just now, and will be tried again for 5 minutes.');
+    await act(async () => {
+      observe(Date.now() + 5 * MINUTE);
+      postOutbox.flush();
+    });
+    await screen.findByText(busy);
+
+    fakeServer.on(createPost, aPost('Patient'));
+    await press('Retry');
+    await waitFor(() => expect(postOutbox.useEntries.getState().entries).toEqual([]));
+    expect(sent().at(-1).text).toBe('Patient');
+  });
+
+  test('a photo that the account has no room for is tried once, and goes back to Compose', async () => {
+    await openFeed();
+    fakeServer.on(uploadMedia, refusal(413, 'too_large', 'An account can hold 2000 MB of photos and videos.'));
+    const file = new File(Paths.cache, 'photo.jpg');
+    file.create({ overwrite: true });
+    await act(async () => void postOutbox.add({ text: '', media: { kind: 'photo', uri: file.uri } }));
+    await screen.findByText('An account can hold 2000 MB of photos and videos.');
+    await press('Edit');
+    expect(fakeServer.requestsTo(uploadMedia)).toHaveLength(1);
+    expect([useDraft.getState().media.uri, file.exists]).toEqual([file.uri, true]);
   });
 
   test('a refused post goes back to Compose with its text', async () => {
