@@ -7,9 +7,10 @@ import { Linking } from 'react-native';
 import { showActions, toast } from '../stores/dialogs';
 import { ApiError, call } from './api';
 import { formPart, removeFile, removeFilesOlderThan, videoSeconds } from './pickedFiles';
-import { onSignOut } from './storage';
+import { accountStorage, onSignOut } from './storage';
 import { adviseSettings } from './systemSettings';
 
+const PICKING = 'picking';
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.82;
 // Long enough for a draft to be picked up again. Anything older was stranded when the app was killed.
@@ -66,25 +67,12 @@ function checkVideo(asset) {
   return { kind: 'video', uri, mimeType: mimeType ?? 'video/mp4', width, height };
 }
 
-/**
- * Opens the `camera` or the `gallery` for one of `kinds` (photo, video). Resolves to plain data that can be saved,
- * `{kind, uri, mimeType, width, height}`, or to null if the user backed out or has been told why the file will not do.
- * The file is a temporary copy: pass it to `discardMedia` once it has been sent or given up.
- */
-export async function pickMedia({ source, kinds = ['photo'], square = false, longestSide = LONGEST_SIDE }) {
-  if (source === 'camera' && !(await mayUseCamera())) return null;
-  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+/** Makes media of the picker's result, which is a promise, or says why that cannot be done. */
+async function takeIn(result, { kinds, longestSide }) {
   let asset;
   let media = null;
   try {
-    const { assets } = await launch({
-      mediaTypes: kinds.map((kind) => (kind === 'video' ? 'videos' : 'images')),
-      videoMaxDuration: VIDEO_SECONDS,
-      // Otherwise iOS may refuse a video that it has moved to iCloud.
-      shouldDownloadFromNetwork: true,
-      ...(square && { allowsEditing: true, aspect: [1, 1] }),
-    });
-    [asset] = assets ?? [];
+    [asset] = (await result)?.assets ?? [];
     if (!asset) return null;
     const isVideo = asset.type === 'video' && kinds.includes('video');
     media = isVideo ? checkVideo(asset) : await preparePhoto(asset, longestSide);
@@ -93,6 +81,37 @@ export async function pickMedia({ source, kinds = ['photo'], square = false, lon
   }
   if (asset && asset.uri !== media?.uri) removeFile(asset.uri);
   return media;
+}
+
+/**
+ * Opens the `camera` or the `gallery` for one of `kinds` (photo, video). Resolves to plain data that can be saved,
+ * `{kind, uri, mimeType, width, height}`, or to null if the user backed out or has been told why the file will not do.
+ * The file is a temporary copy: pass it to `discardMedia` once it has been sent or given up.
+ *
+ * `returnTo` is the route whose draft gets the file if Android ends the app meanwhile (see interruptedPick.js).
+ */
+export async function pickMedia({ source, kinds = ['photo'], square = false, longestSide = LONGEST_SIDE, returnTo }) {
+  if (source === 'camera' && !(await mayUseCamera())) return null;
+  const wanted = { kinds, longestSide, returnTo };
+  if (returnTo) await accountStorage.setItem(PICKING, wanted);
+  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const result = launch({
+    mediaTypes: kinds.map((kind) => (kind === 'video' ? 'videos' : 'images')),
+    videoMaxDuration: VIDEO_SECONDS,
+    // Otherwise iOS may refuse a video that it has moved to iCloud.
+    shouldDownloadFromNetwork: true,
+    ...(square && { allowsEditing: true, aspect: [1, 1] }),
+  });
+  return takeIn(result, wanted).finally(() => accountStorage.removeItem(PICKING));
+}
+
+/** Resolves to the `media` and `returnTo` of a `pickMedia` that the last run did not live to finish, or to null. */
+export async function interruptedMedia() {
+  const wanted = await accountStorage.getItem(PICKING);
+  if (!wanted) return null;
+  await accountStorage.removeItem(PICKING);
+  const media = await takeIn(ImagePicker.getPendingResultAsync(), wanted);
+  return media && { media, returnTo: wanted.returnTo };
 }
 
 /** Asks where to get a photo from, and then does as `pickMedia`. */

@@ -1,10 +1,12 @@
 import { keepDraft } from '../stores/draft';
 import { runChat } from './chatClient';
+import { resumePicking } from './interruptedPick';
 import { stayLive } from './live';
 import { keepPlaces } from './places';
 import { trackPosition } from './position';
 import { keepFeed } from './posts/lists';
 import { postOutbox } from './posts/publishing';
+import { keepProgress } from './progress';
 import { startNotifications } from './push/notifications';
 import { followStanding } from './standing';
 
@@ -17,7 +19,9 @@ const SERVICES = [
   followStanding,
   startNotifications,
   keepFeed,
+  keepProgress,
   keepDraft,
+  resumePicking,
   postOutbox.start,
 ];
 

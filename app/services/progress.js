@@ -1,6 +1,7 @@
 import { getBadges, getLeaderboard, getVisitedCells } from '@hereabouts/core/wire/progress';
 import { refreshUser } from './account';
 import { call } from './api';
+import { keepQuery } from './keepQuery';
 
 export const PROFILE_KEY = ['profile'];
 export const LEADERBOARD_KEY = ['leaderboard'];
@@ -16,3 +17,9 @@ export const leaderboardQuery = (period) => queryOf([...LEADERBOARD_KEY, period]
 
 /** Points and streak come with the user, who is kept in the session. */
 export const userQuery = { queryKey: [...PROFILE_KEY, 'user'], queryFn: refreshUser };
+
+/** Keeps Profile's badges and map for a start without a network. */
+export function keepProgress() {
+  const stops = [keepQuery('badges', badgesQuery), keepQuery('visits', visitsQuery)];
+  return () => stops.forEach((stop) => stop());
+}

@@ -12,7 +12,7 @@ export const draftIsEmpty = ({ text, media }) => !text.trim() && !media;
 
 export const clearDraft = () => useDraft.setState(useDraft.getInitialState());
 
-async function restoreDraft() {
+export async function restoreDraft() {
   const saved = await accountStorage.getItem(KEY);
   if (!saved) return;
   // A phone may clear its cache, and a browser forgets a picked file when the page is reloaded.

@@ -47,7 +47,10 @@ export default function ComposeScreen({ navigation, route }) {
   const suspended = useSession((session) => session.suspended);
   const nearby = useNearbyPlaces();
   // Resizing a photo takes a moment, in which the post must not go without it.
-  const picking = useMutation({ mutationFn: pickMedia, onSuccess: (media) => media && change({ media }) });
+  const picking = useMutation({
+    mutationFn: (way) => pickMedia({ ...way, returnTo: { name: 'Compose', params: { placeId: draft.place?.id } } }),
+    onSuccess: (media) => media && change({ media }),
+  });
   useStartingPlace(route.params?.placeId);
 
   const { text, place, pinned } = draft;

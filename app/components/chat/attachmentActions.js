@@ -8,7 +8,7 @@ import { showActions } from '../../stores/dialogs';
 const PLACES_OFFERED = 6;
 
 async function attachPhoto(cell, source) {
-  const photo = await pickMedia({ source });
+  const photo = await pickMedia({ source, returnTo: { name: 'ChatRoom', params: { cell } } });
   if (photo) setDraftPhoto(cell, photo);
 }
 

@@ -1,12 +1,19 @@
 import { uploadMedia } from '@hereabouts/core/wire/media';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { openRoute } from '../../navigation/navigationRef';
+import { draftFor } from '../../stores/chatDrafts';
 import { useDialogs } from '../../stores/dialogs';
+import { useDraft } from '../../stores/draft';
 import { settle } from '../../testing/fakeClock';
 import { fakeServer } from '../../testing/fakeServer';
 import { signedIn } from '../../testing/people';
+import { resumePicking } from '../interruptedPick';
 import { discardMedia, pickMedia, sendMedia } from '../media';
+import { accountStorage } from '../storage';
 import { endSession } from '../tokens';
+
+jest.mock('../../navigation/navigationRef');
 
 const exists = ({ uri }) => new File(uri).exists;
 
@@ -69,4 +76,26 @@ test('a refused camera leads to the settings, not to the camera', async () => {
   useDialogs.getState().dialog.close();
   expect(await picking).toBeNull();
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Compose', {}, 'draft', { text: 'Look' }, useDraft.getState],
+  ['ChatRoom', { cell: 'ez3fh5' }, 'chat.drafts', { ez3fh5: { text: 'Look' } }, () => draftFor('ez3fh5')],
+])('a photo taken while Android ended the app joins the draft in %s', async (name, params, key, saved, draft) => {
+  await signedIn();
+  await accountStorage.setItem(key, saved);
+  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  pickMedia({ source: 'camera', returnTo: { name, params } });
+  await settle();
+
+  const file = new File(Paths.cache, 'taken');
+  file.create({ overwrite: true });
+  const assets = [{ uri: file.uri, type: 'image', width: 4000, height: 3000 }];
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets });
+  const stop = resumePicking();
+  await settle();
+  stop();
+  expect(draft().text).toBe('Look');
+  expect(draft().media ?? draft().photo).toMatchObject({ kind: 'photo', width: 1600 });
+  expect(openRoute).toHaveBeenLastCalledWith(name, params);
 });

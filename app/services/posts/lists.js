@@ -1,13 +1,10 @@
 import { hasExpired } from '@hereabouts/core/expiry';
 import { getFeed, getMyPosts, getPlacePosts } from '@hereabouts/core/wire/posts';
-import { hashKey } from '@tanstack/react-query';
 import { usePosition, viewCell } from '../../stores/position';
 import { call } from '../api';
+import { keepQuery } from '../keepQuery';
 import { queryClient } from '../queryClient';
 import { now, observe } from '../serverClock';
-import { accountStorage } from '../storage';
-
-const SAVED_FEED = 'feed';
 
 const listOf = (key, endpoint, request) => ({
   queryKey: ['posts', ...key],
@@ -21,10 +18,9 @@ const listOf = (key, endpoint, request) => ({
 });
 
 /** The cell is not in the key: there is one feed, which stays on screen until the next area's has come. */
-export const feedList = {
-  ...listOf(['feed'], getFeed, () => ({ query: { cell: viewCell(usePosition.getState()) ?? undefined } })),
-  gcTime: Infinity,
-};
+export const feedList = listOf(['feed'], getFeed, () => ({
+  query: { cell: viewCell(usePosition.getState()) ?? undefined },
+}));
 
 export const placePostList = (id) => listOf(['place', id], getPlacePosts, () => ({ params: { id } }));
 
@@ -46,23 +42,19 @@ export function addToFeed(post) {
   editPages(feedList.queryKey, (page, index) => (index === 0 ? { ...page, posts: [post, ...page.posts] } : page));
 }
 
-async function restoreFeed() {
-  const page = await accountStorage.getItem(SAVED_FEED);
-  if (!page || queryClient.getQueryData(feedList.queryKey)) return;
-  const posts = page.posts.filter((post) => !hasExpired(post, now()));
-  queryClient.setQueryData(feedList.queryKey, { pages: [{ ...page, posts }], pageParams: [null] }, { updatedAt: 1 });
-}
+const FIRST_PAGE = {
+  pack: ({ pages }) => pages[0],
+  unpack: (page) => ({
+    pages: [{ ...page, posts: page.posts.filter((post) => !hasExpired(post, now())) }],
+    pageParams: [null],
+  }),
+};
 
 /** Keeps the feed's first page on the device for a start without a network, and follows the user from cell to cell. */
 export function keepFeed() {
-  const { queryKey, gcTime } = feedList;
-  queryClient.setQueryDefaults(queryKey, { gcTime });
+  const { queryKey } = feedList;
   const stops = [
-    queryClient.getQueryCache().subscribe(({ action, query }) => {
-      if (action?.type === 'success' && query.queryHash === hashKey(queryKey)) {
-        accountStorage.setItem(SAVED_FEED, query.state.data.pages[0]);
-      }
-    }),
+    keepQuery('feed', feedList, FIRST_PAGE),
     usePosition.subscribe(async (position, before) => {
       if (viewCell(position) === viewCell(before)) return;
       // Invalidating alone would leave a first load running, for the old cell.
@@ -70,6 +62,5 @@ export function keepFeed() {
       queryClient.invalidateQueries({ queryKey });
     }),
   ];
-  restoreFeed();
   return () => stops.forEach((stop) => stop());
 }

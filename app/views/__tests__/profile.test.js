@@ -3,7 +3,9 @@ import { getMyPosts } from '@hereabouts/core/wire/posts';
 import { getBadges, getLeaderboard, getVisitedCells } from '@hereabouts/core/wire/progress';
 import { getMyReviews } from '@hereabouts/core/wire/reviews';
 import { blockUser } from '@hereabouts/core/wire/safety';
-import { screen } from '@testing-library/react-native';
+import { cleanup, screen } from '@testing-library/react-native';
+import { keepProgress } from '../../services/progress';
+import { queryClient } from '../../services/queryClient';
 import { fakeServer } from '../../testing/fakeServer';
 import { aUser, signedIn } from '../../testing/people';
 import { aPost, aReview, pageOf } from '../../testing/posts';
@@ -35,8 +37,9 @@ test("the leaderboard shows each period, the user's own rank and the lag, and le
   expect(screen.queryByText('marta')).toBeNull();
 });
 
-test('Profile shows fresh points, the streak, badges, own posts and reviews, and leads to Settings', async () => {
+test('Profile shows fresh points, the streak, badges, own posts and reviews, leads to Settings, and is kept for offline', async () => {
   await signedIn();
+  const stop = keepProgress();
   fakeServer.on(getMe, aUser({ points: 61, streakDays: 6 }));
   fakeServer.on(getVisitedCells, { cells: [{ cell: 'ez3fh5', places: 2 }] });
   fakeServer.on(getMyPosts, pageOf([aPost('Reported', { authorId: 'me', status: 'hidden' })]));
@@ -62,4 +65,15 @@ test('Profile shows fresh points, the streak, badges, own posts and reviews, and
   expect(await screen.findByText('Corner Café')).toBeOnTheScreen();
   await press('Settings');
   expect(currentRoute().name).toBe('Settings');
+
+  // The next start has no network.
+  stop();
+  cleanup();
+  queryClient.clear();
+  fakeServer.reset();
+  const stopAgain = keepProgress();
+  await renderScreen(ProfileScreen);
+  expect(await screen.findByText('12/50')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Map of your check-ins: 2 places in 1 area')).toBeOnTheScreen();
+  stopAgain();
 });
