@@ -22,6 +22,7 @@ export function createChatClient({ storage, photos, tell, where, newId, onFailed
   const rooms = new Map();
   const viewers = new Map();
   let active = true;
+  let stopped = false;
 
   const unsent = () => outbox.store.getState().entries;
   const givenUp = () => unsent().filter(({ failure }) => failure);
@@ -109,6 +110,8 @@ export function createChatClient({ storage, photos, tell, where, newId, onFailed
   }
 
   function openWantedRooms() {
+    // A screen leaves its room only after the sign-out that stopped the client.
+    if (stopped) return;
     const wanted = new Set([...viewers.keys(), ...awaitedRooms()]);
     for (const cell of wanted) if (!rooms.has(cell)) openRoom(cell);
     for (const [cell, room] of rooms) {
@@ -168,6 +171,7 @@ export function createChatClient({ storage, photos, tell, where, newId, onFailed
       rooms.clear();
       viewers.clear();
       active = false;
+      stopped = true;
     },
   };
 }

@@ -200,3 +200,15 @@ test('a photo still on its way when the user leaves the app is sent, and then th
   await settle();
   expect([server.texts(), server.sockets.map(({ closed }) => closed)]).toEqual([['look'], [true]]);
 });
+
+test('a room that is left after a sign-out opens no socket for the messages that were waiting', async () => {
+  const { server, clock, phone, send } = await openRoom();
+  const { leave } = phone.client.enter(ROOM);
+  server.cutOff();
+  send('waiting');
+  phone.client.stop();
+  const opened = server.sockets.length;
+  leave();
+  await clock.advance(MINUTE);
+  expect(server.sockets).toHaveLength(opened);
+});
