@@ -27,7 +27,7 @@ export function createOutbox({ name, deliver, onFailed }) {
   return {
     useEntries,
     add: (payload) => current().add(payload),
-    retry: (id) => queue?.retry(id),
+    retry: (id, change) => queue?.retry(id, change),
     remove: (id) => queue?.remove(id),
     flush: () => queue?.flush(),
     start() {

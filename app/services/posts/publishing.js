@@ -38,7 +38,9 @@ export function publishDraft() {
   clearDraft();
 }
 
-export const retryPost = ({ id, failure }) => (failure ? postOutbox.retry(id) : postOutbox.flush());
+/** A failed post's file is uploaded afresh, since the server purges an upload that no post has claimed. */
+export const retryPost = ({ id, failure }) =>
+  failure ? postOutbox.retry(id, { mediaUrl: undefined }) : postOutbox.flush();
 
 export async function discardUnsent({ id }) {
   const agreed = await confirm({ title: 'Discard this post?', confirmLabel: 'Discard', destructive: true });

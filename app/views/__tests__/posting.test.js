@@ -215,12 +215,27 @@ describe('Feed', () => {
     expect(sent().at(-1).text).toBe('Patient');
   });
 
-  test('a photo that the account has no room for is tried once, and goes back to Compose', async () => {
+  async function publishPhoto() {
     await openFeed();
-    fakeServer.on(uploadMedia, refusal(413, 'too_large', 'An account can hold 2000 MB of photos and videos.'));
     const file = new File(Paths.cache, 'photo.jpg');
     file.create({ overwrite: true });
     await act(async () => void postOutbox.add({ text: '', media: { kind: 'photo', uri: file.uri } }));
+    return file;
+  }
+
+  test('Retry uploads the photo afresh, since the server may have purged the first', async () => {
+    fakeServer.on(uploadMedia, { url: '/media/a.jpg' });
+    fakeServer.on(createPost, refusal(400, 'invalid', 'That upload has gone.'));
+    await publishPhoto();
+    await screen.findByText('That upload has gone.');
+    await press('Retry');
+    await waitFor(() => expect(sent()).toHaveLength(2));
+    expect(fakeServer.requestsTo(uploadMedia)).toHaveLength(2);
+  });
+
+  test('a photo that the account has no room for is tried once, and goes back to Compose', async () => {
+    fakeServer.on(uploadMedia, refusal(413, 'too_large', 'An account can hold 2000 MB of photos and videos.'));
+    const file = await publishPhoto();
     await screen.findByText('An account can hold 2000 MB of photos and videos.');
     await press('Edit');
     expect(fakeServer.requestsTo(uploadMedia)).toHaveLength(1);
