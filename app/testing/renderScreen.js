@@ -1,7 +1,8 @@
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
+import { validateStringsRenderedWithinText } from '@testing-library/react-native/build/helpers/string-validation';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from '../components/frame/AppFrame';
@@ -40,5 +41,7 @@ export async function renderScreen(Component, params) {
       </SafeAreaProvider>
     </GestureHandlerRootView>,
   );
-  return { currentRoute: () => navigation.getCurrentRoute() };
+  // A phone refuses a string outside a Text, and the test renderer does not. Only the synchronous `render` offers this.
+  validateStringsRenderedWithinText(screen.toJSON());
+  return { navigation, currentRoute: () => navigation.getCurrentRoute() };
 }

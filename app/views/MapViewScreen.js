@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import BackButton from '../components/BackButton';
@@ -50,11 +51,13 @@ export default function MapViewScreen({ route: { params } }) {
     setSearching(false);
     return true;
   }, []);
+  // A notification may open another screen over the results, and Back is then that screen's.
+  const takesBack = useIsFocused() && showsResults && Platform.OS === 'android';
   useEffect(() => {
-    if (!showsResults || Platform.OS !== 'android') return undefined;
+    if (!takesBack) return undefined;
     const listener = BackHandler.addEventListener('hardwareBackPress', closeResults);
     return () => listener.remove();
-  }, [showsResults, closeResults]);
+  }, [takesBack, closeResults]);
 
   function type(typed) {
     setText(typed);

@@ -24,7 +24,6 @@ export default function MapTopBar({ bare, children }) {
         <LinearGradient colors={haze} locations={[0, 0.72, 1]} style={[StyleSheet.absoluteFill, styles.haze]} />
       )}
       <MostGrowth value={BAR_GROWTH}>
-        {' '}
         <View style={styles.row}>{children}</View>
         {!bare && <CategoryFilter />}
       </MostGrowth>

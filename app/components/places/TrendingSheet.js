@@ -27,6 +27,10 @@ export function useSheetHeights(screenHeight, topBar) {
 const HandleContent = createContext(null);
 const Handle = () => useContext(HandleContent);
 
+function toTop(list) {
+  list.current?.scrollTo({ y: 0, animated: false });
+}
+
 function Backing({ style }) {
   return <View style={[style, useStyles().backing]} />;
 }
@@ -53,11 +57,13 @@ export default function TrendingSheet({ map, screenHeight, heights, level, onLev
     if (!dragged) sheet.current.snapToIndex(raised ? RESTING : RAISED);
   }
 
-  // A new ranking, and a sheet with room for two rows, start from number one.
+  // A new ranking, and a sheet with room for two rows, start from number one. A raised sheet is left alone: one drag
+  // may raise it and go on to scroll, and the sheet tells of its new level only afterwards.
   const list = useRef(null);
+  useEffect(() => toTop(list), [map.category]);
   useEffect(() => {
-    list.current?.scrollTo({ y: 0, animated: false });
-  }, [map.category, raised]);
+    if (!raised) toTop(list);
+  }, [raised]);
 
   return (
     <HandleContent

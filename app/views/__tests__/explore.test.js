@@ -1,6 +1,8 @@
 import { getCity } from '@hereabouts/core/wire/location';
 import { getPlacesInView, getTrending, searchPlaces } from '@hereabouts/core/wire/places';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { BackHandler, Platform, ScrollView } from 'react-native';
 import { trackPosition } from '../../services/position';
 import { rememberPlaces } from '../../stores/places';
 import { usePosition } from '../../stores/position';
@@ -55,6 +57,16 @@ test('a category filters the list, and an empty one says so above Nearby', async
   await press('Outdoors', 'radio');
   expect(await screen.findByText('Nothing trending here yet — be the first to check in')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Garden/ })).toBeOnTheScreen();
+});
+
+test('the list goes back to its top when the sheet is lowered, but not when one drag raises and scrolls it', async () => {
+  await explore([cafe]);
+  const scrollTo = ScrollView.prototype.scrollTo.mockClear();
+  const settleAt = (level) => act(async () => screen.UNSAFE_getByType(BottomSheet).props.onChange(level));
+  await settleAt(2);
+  expect(scrollTo).not.toHaveBeenCalled();
+  await settleAt(1);
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
 
 test('the order holds under a finger, and catches up after it lifts', async () => {
@@ -156,4 +168,16 @@ test('offline, Map View searches the saved places within 5 km, best match first,
   await screen.findByText('Showing saved places only', {}, PATIENCE);
   const rows = within(screen.getByTestId('search results')).getAllByRole('button', { name: /Food/ });
   expect(rows.map(({ props }) => props.accessibilityLabel.split(', ')[0])).toEqual(['Cafe', 'Old Café']);
+});
+
+test("search results take Android's Back button only while their screen is in front", async () => {
+  await signedIn({ at: ALIADOS });
+  const { navigation } = await renderMapScreen(MapViewScreen, 'Map View');
+  const remove = jest.fn();
+  const listen = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Search places'), 'caf'));
+  await act(async () => navigation.navigate('ChatRoom'));
+  const once = Platform.OS === 'android' ? 1 : 0;
+  expect([listen.mock.calls.length, remove.mock.calls.length]).toEqual([once, once]);
+  listen.mockRestore();
 });
