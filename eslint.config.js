@@ -18,7 +18,8 @@ export default [
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Its shortcut by connected components is worked out anew for every file, and takes most of the run.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: ZONES }],
       'import/no-named-as-default-member': 'off',
       'no-console': ['error', { allow: ['warn', 'error'] }],
