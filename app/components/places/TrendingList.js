@@ -103,11 +103,14 @@ function LocationNotice() {
 
 /** The top 20 around the map's middle, and under them the other places nearby. */
 export default function TrendingList({ map }) {
+  // With nowhere to show, that comes first: a small phone's sheet has room for one notice.
+  const lost = !map.cell && Boolean(map.error);
   const styles = useStyles();
   return (
     <View style={styles.list}>
+      {lost && <RetryNotice message="Your city didn't load" onRetry={map.retry} />}
       <LocationNotice />
-      <Trending map={map} />
+      {!lost && <Trending map={map} />}
       <Nearby map={map} />
     </View>
   );

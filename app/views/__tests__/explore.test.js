@@ -106,7 +106,7 @@ test('a first start with neither location nor network says so, and Retry finds t
   const stop = trackPosition();
   try {
     await renderMapScreen(ExploreScreen, 'Explore');
-    await screen.findByText('No connection');
+    await screen.findByText("Your city didn't load");
     servePlaces([cafe]);
     fakeServer.on(getCity, { name: 'Porto', cell: cafe.cell });
     await press('Retry');
