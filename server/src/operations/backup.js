@@ -1,7 +1,7 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
 import tar from 'tar-stream';
@@ -71,7 +71,9 @@ async function fill(archive, site) {
   try {
     for await (const [name, content] of backupEntries(site, folder)) {
       await new Promise((resolve, reject) => {
-        archive.entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()));
+        archive
+          .entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()))
+          .on('error', reject);
       });
     }
     archive.finalize();
@@ -84,5 +86,7 @@ async function fill(archive, site) {
 export function createBackup(site) {
   const archive = tar.pack();
   fill(archive, site).catch((error) => archive.destroy(error));
-  return Readable.from(archive).compose(createGzip());
+  const zipped = createGzip();
+  // Either end's failure destroys the other, so a reader that leaves also ends the filling.
+  return pipeline(archive, zipped, (error) => error && zipped.destroy(error));
 }
