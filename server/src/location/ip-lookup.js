@@ -46,7 +46,8 @@ export async function openIpLookup(ownFile) {
   const bundled = bundledReaders();
 
   return async (given = '') => {
-    if (!isIP(given)) return undefined;
+    // Node allows more in the name of a network interface, after a %, than ipaddr.js does.
+    if (!isIP(given) || !ipaddr.isValid(given)) return undefined;
     // A server that listens on both families sees IPv4 callers as IPv6 addresses, which this undoes.
     const address = ipaddr.process(given);
     // An operator's own file may well describe a private network.

@@ -15,7 +15,7 @@ const UNIVERSITY_OF_PORTO = '193.137.55.13';
 test('the bundled database is read only once a public address needs it, and then only once', async (t) => {
   const open = t.mock.method(maxmind, 'open');
   const lookUp = await openIpLookup();
-  for (const address of ['127.0.0.1', '::1', '::ffff:10.1.2.3', '192.168.1.9', 'fe80::1%eth0', 'unknown', undefined]) {
+  for (const address of ['127.0.0.1', '::1', '::ffff:10.1.2.3', '192.168.1.9', 'fe80::1%br-0', 'unknown', undefined]) {
     assert.equal(await lookUp(address), undefined);
   }
   assert.equal(open.mock.callCount(), 0);
