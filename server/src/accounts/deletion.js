@@ -1,8 +1,17 @@
-import { DAY, MINUTE } from '@hereabouts/core/time';
+import { weekStart } from '@hereabouts/core/calendar';
+import { DAY, HOUR, MINUTE } from '@hereabouts/core/time';
 import { sql } from 'kysely';
+import { oweScrub, scrubIfOwed } from './scrub.js';
 
 // We promise seven days. The day in hand covers a server that is down when the time comes.
-const ERASE_AFTER = 6 * DAY;
+const ERASE_WITHIN = 6 * DAY;
+
+/** The last 04:00 in the person's city that is soon enough. A day's leavers go together, while few are about. */
+function erasureTime(now, timeZone) {
+  const latest = now + ERASE_WITHIN;
+  const earlierNight = weekStart(latest, timeZone) - DAY + 4 * HOUR;
+  return latest - ((latest - earlierNight) % DAY);
+}
 
 /** Deleting an account has two steps: everything is withdrawn from sight at once, and erased some days later. */
 export function createDeletion(site) {
@@ -17,13 +26,16 @@ export function createDeletion(site) {
 
   async function erase(userId) {
     for (const content of Object.values(site.content)) await content.eraseAuthor?.(userId);
-    await db.deleteFrom('users').where('id', '=', userId).execute();
+    await db.transaction().execute(async (trx) => {
+      await trx.deleteFrom('users').where('id', '=', userId).execute();
+      await oweScrub(trx);
+    });
     await users.changed(userId);
     await media.sweep();
   }
 
   // It also finishes a withdrawal that a crash cut short. One account that fails does not hold up the others.
-  jobs.every('erase-accounts', MINUTE, async () => {
+  async function eraseDue() {
     const now = clock.now();
     const pending = await db
       .selectFrom('deletions')
@@ -38,7 +50,9 @@ export function createDeletion(site) {
         site.log.error({ err }, 'an account could not be erased, and will be tried again');
       }
     }
-  });
+    await scrubIfOwed(db);
+  }
+  jobs.every('erase-accounts', MINUTE, eraseDue);
 
   // Somebody who never set up a profile, and is signed in nowhere, has left nothing but their address.
   jobs.every('purge-unfinished-accounts', DAY, () =>
@@ -66,7 +80,7 @@ export function createDeletion(site) {
         await trx.updateTable('media').set({ expiresAt: 0 }).where('ownerId', '=', userId).execute();
         await trx
           .insertInto('deletions')
-          .values({ userId, eraseAt: clock.now() + ERASE_AFTER })
+          .values({ userId, eraseAt: erasureTime(clock.now(), user.timeZone) })
           .execute();
       });
       await withdraw(userId);

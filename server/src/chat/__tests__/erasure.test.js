@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { HOUR } from '@hereabouts/core/time';
+import { DAY, HOUR } from '@hereabouts/core/time';
 import { sql } from 'kysely';
 import { chatter, freshSpot } from '../../../testing/chat.js';
 import { skipWithout } from '../../../testing/programs.js';
@@ -41,6 +41,26 @@ async function leaveTraces(server, marker) {
   await sql`checkpoint`.execute(server.site.db);
 }
 
+/** Writes all that an account can, has the planner sample it, and gives what would tell of the person. */
+async function leaveAccountTraces(server, marker) {
+  const spot = freshSpot();
+  const { id: placeId } = await server.addPlace(spot);
+  const [leaver, stayer] = [await chatter(server, spot), await chatter(server, spot)];
+  for (const [person, text] of [
+    [leaver, marker],
+    [stayer, 'staying'],
+  ]) {
+    await person.patch('/me', { bio: text });
+    await person.post('/checkins', { placeId, ...spot });
+    await person.post('/posts', { text, placeId, pinned: true });
+    await person.put('/reviews', { placeId, stars: 3, text });
+  }
+  await sql`analyze`.execute(server.site.db);
+  await sql`checkpoint`.execute(server.site.db);
+  await leaver.delete('/me');
+  return [marker, leaver.id, `${leaver.handle}@example.com`];
+}
+
 async function checkErasure(t, postgres) {
   const storage = await createStorage(postgres?.url ?? null);
   // The first instant of an hour, so that these messages are the longest kept of their partition.
@@ -51,7 +71,7 @@ async function checkErasure(t, postgres) {
     await postgres?.remove();
   });
   const markers = ['early', 'later'].map((name) => `${name}${randomBytes(8).toString('hex')}`);
-  const onDisk = () => findIn([storage.env.DATA_DIR, postgres?.folder].filter(Boolean), markers);
+  const onDisk = (sought = markers) => findIn([storage.env.DATA_DIR, postgres?.folder].filter(Boolean), sought);
 
   await leaveTraces(server, markers[0]);
   await server.advance(3 * HOUR);
@@ -73,13 +93,20 @@ async function checkErasure(t, postgres) {
     server.logs.filter((line) => markers.some((marker) => line.includes(marker))),
     [],
   );
+
+  const traces = await leaveAccountTraces(server, `account${randomBytes(8).toString('hex')}`);
+  assert.deepEqual(onDisk(traces), traces);
+  // While a query that began earlier runs, even a rewrite keeps the deleted rows.
+  const slowQuery = postgres && sql`select pg_sleep(1)`.execute(server.site.db);
+  await Promise.all([slowQuery, server.advance(6 * DAY)]);
+  assert.deepEqual(onDisk(traces), [], 'once an account is erased');
 }
 
 // The search needs the server's own folder, so the PostgreSQL round starts one.
 const onPostgres = Boolean(process.env.TEST_POSTGRES_URL);
 
 test(
-  `no byte of expired text is left in the data folder (${onPostgres ? 'PostgreSQL' : 'embedded'})`,
+  `no byte of expired text or an erased account is left in the data folder (${onPostgres ? 'PostgreSQL' : 'embedded'})`,
   { skip: onPostgres && skipWithout('initdb') },
   async (t) => checkErasure(t, onPostgres ? await startPostgres() : null),
 );
