@@ -1,4 +1,4 @@
-// Usage: node scripts/launch.js [--web] PROGRAM [ARGUMENT...]
+// Usage: node scripts/launch.js [--web] [PROGRAM [ARGUMENT...]]
 // Installs, and with --web builds, whatever is missing or stale. The program then runs in this same process, so that
 // it receives the signals that are sent to the command. For the same reason package.json starts servers with `exec`:
 // npm passes a signal on to its shell, and Debian's would end and leave the server running.
@@ -20,6 +20,8 @@ if (args[0] === '--web') {
 process.chdir(process.env.INIT_CWD ?? '.');
 process.env.DATA_DIR ||= path.join(ROOT, 'data');
 
-const program = path.join(ROOT, args.shift());
-process.argv = [process.execPath, program, ...args];
-await import(pathToFileURL(program));
+if (args.length > 0) {
+  const program = path.join(ROOT, args.shift());
+  process.argv = [process.execPath, program, ...args];
+  await import(pathToFileURL(program));
+}

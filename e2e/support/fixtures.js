@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setFlagsFromString } from 'node:v8';
 import { WEB_APP_PATH } from '@hereabouts/core/product';
 import { DAY } from '@hereabouts/core/time';
 import { test as base, expect } from '@playwright/test';
@@ -6,6 +7,9 @@ import { startTestServer } from '../../server/testing/server.js';
 import { skipReason } from './chromium.js';
 
 export { expect };
+
+// Optimising the embedded database's WebAssembly costs more than so short a run earns back.
+setFlagsFromString('--liftoff-only');
 
 // The fake clock starts at the real time and runs, so that it agrees with the browser until a test moves it.
 const startServer = (options) => startTestServer({ now: Date.now(), running: true, ...options });

@@ -5,7 +5,7 @@ import { createServer } from 'node:net';
 import { findProgram } from './programs.js';
 import { scratchFolder } from './storage.js';
 
-export async function freePort() {
+async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();
