@@ -1,7 +1,6 @@
 // The two ways to run a test step. Each is `{succeeds([command, args], env), print(text), held}`.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { ROOT } from './run.js';
 
@@ -21,7 +20,7 @@ export const frontLane = {
   succeeds: async (command, env) => (await once(start(command, env, 'inherit'), 'exit'))[0] === 0,
 };
 
-/** Gives way to the front lane, and holds its output back so that the two do not mix. */
+/** Holds its output back, so that it does not mix with the front lane's. */
 export function asideLane() {
   const held = [];
   const print = (text) => held.push(Buffer.from(text));
@@ -30,7 +29,6 @@ export function asideLane() {
     print,
     async succeeds(command, env) {
       const child = start(command, env, 'pipe');
-      setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
       for (const stream of [child.stdout, child.stderr]) stream.on('data', print);
       return (await once(child, 'close'))[0] === 0;
     },

@@ -55,14 +55,17 @@ const INSTALLED = {
   'ffmpeg and exiftool': findProgram('ffmpeg') && findProgram('exiftool'),
 };
 
-const runs = (command) => (succeeds) => succeeds(command);
+const runs = (command, env) => (succeeds) => succeeds(command, env);
+
+// Syntax trees outgrow Node's usual room for new objects, and collecting them then takes a quarter of the run.
+const PARSING = { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64` };
 
 // A step is left out without what it `needs`. It runs without what it `wants`, and skips some of its tests.
-// Those that only compute go `aside`, where they use the processor time that the others leave.
+// Those that keep just one core busy go `aside`, and run while the others do.
 const STEPS = {
-  web: { run: runs([process.execPath, ['scripts/launch.js', '--web']]), aside: true },
-  lint: { run: runs(npmCommand('run', 'lint')), aside: true },
-  phones: { run: runs(npmCommand('run', 'export:native', '-w', 'app')), aside: true },
+  web: { run: runs([process.execPath, ['scripts/launch.js', '--web']], PARSING), aside: true },
+  lint: { run: runs(npmCommand('run', 'lint'), PARSING), aside: true },
+  phones: { run: runs(npmCommand('run', 'export:native', '-w', 'app'), PARSING), aside: true },
   prebuild: { run: runs(npmCommand('run', 'test:prebuild', '-w', 'app')), aside: true },
   server: {
     run: runs(nodeTest(testsIn('core/src', 'server/src'))),
@@ -70,7 +73,7 @@ const STEPS = {
   },
   postgres: { run: onPostgres, needs: ['PostgreSQL'] },
   system: { run: runs(nodeTest(testsIn('server/__tests__', 'e2e/protocol'))), wants: ['PostgreSQL', 'Redis'] },
-  app: { run: runs(npmCommand('test', '-w', 'app', '--', `--maxWorkers=${CORES}`)) },
+  app: { run: runs(npmCommand('test', '-w', 'app', '--', `--maxWorkers=${CORES}`), PARSING) },
   browser: { run: inChromium, needs: ['Chromium'] },
 };
 
