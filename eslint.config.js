@@ -11,9 +11,13 @@ const ZONES = SHIPPED.map((target) => ({
   message: 'Imports run one way: app → core ← server.',
 }));
 
+// Outside the app, React's rules only cost time, and the browser's globals would let an undefined `name` or `location` by.
+const isForScreens = ({ plugins, languageOptions }) =>
+  plugins?.react || languageOptions?.globals?.document !== undefined;
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'data/', 'app/android/', 'app/ios/', 'app/public/', 'e2e/test-results/'] },
-  ...expo,
+  ...expo.map((config) => (isForScreens(config) ? { ...config, files: ['app/**/*.{js,mjs}'] } : config)),
   prettier,
   {
     languageOptions: { ecmaVersion: 'latest' },
@@ -25,16 +29,19 @@ export default [
       'no-console': ['error', { allow: ['warn', 'error'] }],
       'no-empty': 'error',
       'prefer-const': 'error',
-      'react-hooks/exhaustive-deps': 'error',
-      'react/no-unescaped-entities': 'off',
     },
   },
   {
-    files: ['{core,server,e2e,bench,scripts}/**', 'app/*.config.js', 'app/{scripts,plugins}/**'],
+    files: ['app/**/*.{js,mjs}'],
+    rules: { 'react-hooks/exhaustive-deps': 'error', 'react/no-unescaped-entities': 'off' },
+  },
+  // Parts of these run in the page.
+  { files: ['e2e/**', 'bench/suites/web-app.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['{core,server,e2e,bench,scripts}/**', '**/*.config.js', 'app/{scripts,plugins}/**'],
     languageOptions: { globals: globals.node },
-    // Outside the app, `use` is a Playwright fixture or a middleware call, and no bundler inlines the environment.
+    // Here no bundler inlines the environment.
     rules: {
-      'react-hooks/rules-of-hooks': 'off',
       'expo/no-env-var-destructuring': 'off',
       'expo/no-dynamic-env-var': 'off',
     },
