@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
 import { readdirSync, rmSync } from 'node:fs';
 import { after, before, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { createClient, until } from '../testing/client.js';
-import { launch } from '../testing/services.js';
+import { startProcess } from '../testing/process.js';
 import { beginSignIn } from '../testing/sign-in.js';
 import { scratchFolder } from '../testing/storage.js';
 
-const DEMO = fileURLToPath(new URL('../bin/demo.js', import.meta.url));
 const folder = scratchFolder();
 let demo, visitor, start, cell;
 
@@ -15,14 +13,13 @@ const read = async (path) => (await visitor.get(path)).body;
 
 before(async () => {
   // Either of these settings would stop a real server from starting.
-  const env = { PORT: '0', TMPDIR: folder, DATABASE_URL: 'nonsense', SMTP_URL: 'nonsense' };
-  demo = await launch(process.execPath, [DEMO], /Listening on (\S+)\n/, { env });
-  const { page, exchange } = await beginSignIn(demo.ready[1]);
+  demo = await startProcess({ TMPDIR: folder, DATABASE_URL: 'nonsense', SMTP_URL: 'nonsense' }, [], 'demo');
+  const { page, exchange } = await beginSignIn(demo.url);
   const asked = await page.submit('/auth/email', { email: 'visitor@example.com' });
   const [, code] = await until(() => /Sign-in code for \S+ (\d{6})/.exec(demo.output()));
   const { body: tokens } = await exchange(await asked.submit('/auth/code', { code }));
   visitor = createClient(
-    () => demo.ready[1],
+    () => demo.url,
     () => tokens.access_token,
   );
   await visitor.post('/me', { handle: 'visitor' });

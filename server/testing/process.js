@@ -11,8 +11,8 @@ const commandLine = (name, args) => ['--liftoff-only', program(name), ...args];
 const only = (env) => ({ env: { PATH: process.env.PATH, PORT: '0', ...env } });
 
 /** Starts the server as its own process, as an operator would, and gives `launch`'s result with its `url`. */
-export async function startProcess(env, args = []) {
-  const running = await launch(process.execPath, commandLine('start', args), /Listening on (\S+)\n/, only(env));
+export async function startProcess(env, args = [], name = 'start') {
+  const running = await launch(process.execPath, commandLine(name, args), /Listening on (\S+)\n/, only(env));
   return { ...running, url: running.ready[1] };
 }
 
