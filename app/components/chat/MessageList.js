@@ -50,7 +50,7 @@ export default function MessageList({ ref, room, lastReadId }) {
   // The way to the unread line is offered until the reader has been up to it.
   const [topId, setTopId] = useState(null);
   const [reachedUnread, setReachedUnread] = useState(false);
-  const noteTop = useCallback(({ viewableItems }) => setTopId(viewableItems[0]?.item.message.id ?? null), []);
+  const noteTop = useCallback(({ viewableItems }) => setTopId(viewableItems[0]?.item?.message.id ?? null), []);
   if (!reachedUnread && topId && firstUnreadId && topId <= firstUnreadId) setReachedUnread(true);
 
   // A block or an expiry can leave too few rows to scroll, and scrolling is what asks for more.
