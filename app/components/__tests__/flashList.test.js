@@ -3,8 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Text, View } from 'react-native';
+import { fakeTheClock } from '../../testing/fakeTimers';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => void fakeTheClock());
 afterEach(() => jest.useRealTimers());
 
 const rowsFrom = (first, count) => Array.from({ length: count }, (_, index) => ({ id: `row ${first + index}` }));
